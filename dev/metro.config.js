@@ -1,0 +1,17 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const repositoryRoot = path.join(__dirname, "..");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryRoot];
+config.resolver.nodeModulesPaths = [path.join(repositoryRoot, "node_modules")];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, "global.css"),
+  configPath: path.join(repositoryRoot, "tailwind.config.js"),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

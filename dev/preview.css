@@ -1,0 +1,38 @@
+/* In a narrow window the app fills the viewport, and the panel is below it. */
+html {
+  overflow: hidden auto;
+  scrollbar-width: none;
+}
+
+/*
+ * React Native Web appends a Modal to the body with position: fixed. The
+ * transform makes the body its containing block, so dialogs stay in the frame.
+ */
+body {
+  transform: translate(0);
+}
+
+@media (min-width: 800px) {
+  html {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 40px;
+    background: #2b303c;
+  }
+
+  html > body {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100dvh - 32px);
+    border-radius: 24px;
+    box-shadow: 0 0 0 8px black;
+  }
+
+  #simulator {
+    width: 340px;
+    max-height: calc(100dvh - 16px);
+    overflow-y: auto;
+    border-radius: 16px;
+  }
+}
