@@ -1,5 +1,5 @@
 #simulator aside {
-  padding: 20px;
+  padding: 20px 16px;
   background: var(--surface);
   color: var(--foreground);
   color-scheme: dark;
@@ -64,12 +64,13 @@
 
 #simulator dl > div {
   display: grid;
-  grid-template-columns: 72px 1fr;
+  grid-template-columns: 62px 1fr;
   font-size: 12px;
   line-height: 24px;
 }
 
 #simulator code {
   color: var(--accent);
+  font-size: 11px;
   user-select: all;
 }
