@@ -11,6 +11,9 @@ export const MAX_CHUNK_COUNT = 5;
 export const MIN_INTERVAL_SEC = 3;
 export const MAX_INTERVAL_SEC = 30;
 export const DEFAULT_INTERVAL_SEC = 5;
+export const MIN_ROTATION_DISPLAY_SEC = 10;
+/** How long refreshes wait after a video link, so that the player can copy it. */
+export const VIDEO_LINK_DEFERRAL_SEC = 30;
 
 export function isOversized(text) {
   return text.length > MAX_INPUT_LENGTH;

@@ -65,6 +65,8 @@ const THEME_COLORS = {
   },
 };
 
+const THEME_NAMES = ["light", "dark"];
+
 // Each weight is its own family: Android ignores a runtime-loaded font when
 // fontWeight is set.
 const FONT_FAMILIES = {
@@ -72,4 +74,12 @@ const FONT_FAMILIES = {
   "sans-bold": "InriaSans_700Bold",
 };
 
-module.exports = { FONT_FAMILIES, THEME_COLORS };
+// Headers and tabs do not scroll, so they must leave room for the content.
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+module.exports = {
+  FONT_FAMILIES,
+  MAX_HEADER_FONT_SCALE,
+  THEME_COLORS,
+  THEME_NAMES,
+};
