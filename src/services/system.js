@@ -1,7 +1,12 @@
+import Constants from "expo-constants";
 import { Appearance, Linking } from "react-native";
 
 export function createSystemService() {
-  return { openSettings, setColorScheme };
+  return {
+    appVersion: Constants.expoConfig?.version,
+    openSettings,
+    setColorScheme,
+  };
 }
 
 function openSettings() {

@@ -1,0 +1,2 @@
+export const FORMAT_VERSION = 1;
+export const KEY_PREFIX = "headnote:";

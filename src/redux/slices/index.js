@@ -1,0 +1,31 @@
+import { chunkedSendSlice } from "./chunked-send-slice";
+import { connectionSlice } from "./connection-slice";
+import { deviceSlice } from "./device-slice";
+import { draftSlice } from "./draft-slice";
+import { messagesSlice } from "./messages-slice";
+import { phrasesSlice } from "./phrases-slice";
+import { savedStatusesSlice } from "./saved-statuses-slice";
+import { settingsSlice } from "./settings-slice";
+import { statusSlice } from "./status-slice";
+import { storageProblemSlice } from "./storage-problem-slice";
+import { targetsSlice } from "./targets-slice";
+import { toastSlice } from "./toast-slice";
+import { videoFormSlice } from "./video-form-slice";
+import { videoLinksSlice } from "./video-links-slice";
+
+export const SLICES = [
+  chunkedSendSlice,
+  connectionSlice,
+  deviceSlice,
+  draftSlice,
+  messagesSlice,
+  phrasesSlice,
+  savedStatusesSlice,
+  settingsSlice,
+  statusSlice,
+  storageProblemSlice,
+  targetsSlice,
+  toastSlice,
+  videoFormSlice,
+  videoLinksSlice,
+];

@@ -1,0 +1,31 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+import { DEFAULT_INTERVAL_SEC } from "../../constants/limits";
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState: {
+    defaultIntervalSec: DEFAULT_INTERVAL_SEC,
+    notifySound: true,
+    notifyOnRefresh: false,
+    liveTyping: false,
+    keepChatAwake: false,
+    sendInBackground: false,
+    resolveForHeadset: false,
+    resolverBaseUrl: null,
+    language: "system",
+    dictationLocale: "system",
+    appearance: "system",
+  },
+  reducers: {
+    settingsChanged(state, { payload: changes }) {
+      Object.assign(state, changes);
+    },
+    defaultIntervalChanged(state, { payload: intervalSec }) {
+      state.defaultIntervalSec = intervalSec;
+    },
+  },
+});
+
+export const { settingsChanged, defaultIntervalChanged } =
+  settingsSlice.actions;
