@@ -1,0 +1,66 @@
+import { TopTabs } from "expo-router/js-top-tabs";
+import Clapperboard from "lucide-react-native/icons/clapperboard";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Radio from "lucide-react-native/icons/radio";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { StorageBanner } from "../../src/components/banners/storage-banner";
+import { TimerResetBanner } from "../../src/components/banners/timer-reset-banner";
+import { WifiBanner } from "../../src/components/banners/wifi-banner";
+import { PillTabBar } from "../../src/components/navigation/pill-tab-bar";
+import { TargetHeader } from "../../src/components/navigation/target-header";
+import { Screen } from "../../src/components/screen";
+import { useThemeColors } from "../../src/contexts/theme-context";
+import { selectActiveTarget } from "../../src/redux/slices/targets-slice";
+
+function renderTabBar(tabBarProps) {
+  return (
+    <View className="gap-2 px-4 pb-2">
+      <PillTabBar {...tabBarProps} />
+      <WifiBanner />
+      <StorageBanner />
+      <TimerResetBanner />
+    </View>
+  );
+}
+
+export default function TabsLayout() {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const target = useSelector(selectActiveTarget);
+  // The root layout removes this route once the active target is deleted.
+  if (!target) {
+    return null;
+  }
+  return (
+    <Screen>
+      <TargetHeader target={target} />
+      <TopTabs
+        tabBar={renderTabBar}
+        screenListeners={{ blur: () => Keyboard.dismiss() }}
+        screenOptions={{
+          // A horizontal swipe deletes a row.
+          swipeEnabled: false,
+          lazy: true,
+          animationEnabled: false,
+          sceneStyle: { backgroundColor: colors.background },
+        }}
+      >
+        <TopTabs.Screen
+          name="index"
+          options={{ title: t("tabs.chat"), icon: MessageCircle }}
+        />
+        <TopTabs.Screen
+          name="status-message"
+          options={{ title: t("tabs.status"), icon: Radio }}
+        />
+        <TopTabs.Screen
+          name="video"
+          options={{ title: t("tabs.video"), icon: Clapperboard }}
+        />
+      </TopTabs>
+    </Screen>
+  );
+}

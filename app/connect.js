@@ -1,0 +1,1 @@
+export { ConnectScreen as default } from "../src/components/connect/connect-screen";

@@ -1,0 +1,1 @@
+export { DimScreen as default } from "../src/components/status/dim-screen";

@@ -1,0 +1,1 @@
+export { EditTargetScreen as default } from "../src/components/connect/edit-target-screen";

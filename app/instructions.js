@@ -1,0 +1,1 @@
+export { InstructionsScreen as default } from "../src/components/instructions/instructions-screen";

@@ -1,0 +1,1 @@
+export { SavedStatusesScreen as default } from "../src/components/status/saved-statuses-screen";

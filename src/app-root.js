@@ -1,0 +1,28 @@
+import { InriaSans_400Regular } from "@expo-google-fonts/inria-sans/400Regular";
+import { InriaSans_700Bold } from "@expo-google-fonts/inria-sans/700Bold";
+import { useFonts } from "expo-font";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { StoreGate } from "./components/startup/store-gate";
+import { FONT_FAMILIES } from "./constants/theme";
+import { ServicesContext } from "./contexts/services-context";
+
+export function AppRoot({ services, children }) {
+  const [areFontsLoaded, fontError] = useFonts({
+    [FONT_FAMILIES.sans]: InriaSans_400Regular,
+    [FONT_FAMILIES["sans-bold"]]: InriaSans_700Bold,
+  });
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <StoreGate>{children}</StoreGate>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,31 @@
+import Timer from "lucide-react-native/icons/timer";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import {
+  resetOfferDeclined,
+  sessionReset,
+} from "../../redux/slices/status-slice";
+import { Banner } from "../banner";
+import { TextButton } from "../text-button";
+
+export function TimerResetBanner() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isResetOffered = useSelector((state) => state.status.isResetOffered);
+  if (!isResetOffered) {
+    return null;
+  }
+  return (
+    <Banner tone="accent" icon={Timer} text={t("status.resetOffer")}>
+      <TextButton
+        label={t("status.keepTimer")}
+        onPress={() => dispatch(resetOfferDeclined())}
+      />
+      <TextButton
+        label={t("status.resetTimer")}
+        onPress={() => dispatch(sessionReset())}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,13 @@
+import { View } from "react-native";
+
+import { useThemeColors } from "../contexts/theme-context";
+
+/** Draws a decorative Lucide icon. `color` is the name of a theme colour. */
+export function Icon({ icon: Glyph, color = "foreground", size = 20 }) {
+  const colors = useThemeColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}

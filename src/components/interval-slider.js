@@ -1,0 +1,37 @@
+import Slider from "@react-native-community/slider";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { MAX_INTERVAL_SEC, MIN_INTERVAL_SEC } from "../constants/limits";
+import { useThemeColors } from "../contexts/theme-context";
+import { AppText } from "./app-text";
+
+export function IntervalSlider({ label, intervalSec, onChange }) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const valueText = t("common.seconds", { seconds: intervalSec });
+  return (
+    <View className="pb-1 pt-3">
+      <View className="flex-row justify-between gap-3">
+        <AppText className="flex-1">{label}</AppText>
+        <AppText variant="strong">{valueText}</AppText>
+      </View>
+      <Slider
+        accessibilityLabel={label}
+        aria-valuemin={MIN_INTERVAL_SEC}
+        aria-valuemax={MAX_INTERVAL_SEC}
+        aria-valuenow={intervalSec}
+        minimumValue={MIN_INTERVAL_SEC}
+        maximumValue={MAX_INTERVAL_SEC}
+        step={1}
+        tapToSeek
+        value={intervalSec}
+        onValueChange={onChange}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.primary}
+        style={{ height: 44 }}
+      />
+    </View>
+  );
+}

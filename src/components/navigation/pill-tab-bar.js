@@ -1,0 +1,40 @@
+import { View } from "react-native";
+
+import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
+import { AppText } from "../app-text";
+import { Icon } from "../icon";
+import { Touchable } from "../touchable";
+
+/** The tab bar of a TopTabs navigator. Each screen's options give `title` and `icon`. */
+export function PillTabBar({ state, descriptors, navigation }) {
+  return (
+    <View role="tablist" className="flex-row rounded-3xl bg-surface p-1.5">
+      {state.routes.map((route, index) => {
+        const { title, icon } = descriptors[route.key].options;
+        const isSelected = index === state.index;
+        const color = isSelected ? "accent" : "muted";
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-[18px] px-1.5 ${isSelected ? "bg-primary-tint" : ""}`}
+          >
+            <Icon icon={icon} color={color} size={18} />
+            <AppText
+              variant="control"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              className="shrink"
+            >
+              {title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
