@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import "../global.css";
+import "./browser-workarounds";
 import "./preview.css";
 
 import { registerRootComponent } from "expo";
@@ -30,15 +31,3 @@ const panelContainer = document.createElement("div");
 panelContainer.id = "simulator";
 document.body.after(panelContainer);
 createRoot(panelContainer).render(<SimulatorPanel conditions={conditions} />);
-
-// The slider's web build caches its offset while its tab is off screen, and
-// measures again only after a resize event.
-document.addEventListener(
-  "pointerdown",
-  ({ target }) => {
-    if (target.closest("[role=slider]")) {
-      window.dispatchEvent(new Event("resize"));
-    }
-  },
-  { capture: true },
-);

@@ -12,6 +12,11 @@ body {
   transform: translate(0);
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 @media (min-width: 800px) {
   html {
     display: flex;

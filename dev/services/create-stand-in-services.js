@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import packageJson from "../../package.json";
 import { createAppStateStandIn } from "./app-state";
 import { fetchThroughRelay } from "./fetch";
 import { createNetworkStandIn } from "./network";
@@ -41,6 +42,10 @@ export function createStandInServices(conditions) {
       async stop() {},
     },
     share: { consumeSharedText: () => null },
-    system: { openSettings() {}, setColorScheme() {} },
+    system: {
+      appVersion: packageJson.version,
+      openSettings() {},
+      setColorScheme() {},
+    },
   };
 }

@@ -2,11 +2,12 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Pressable } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useThemeColors } from "../contexts/theme-context";
 import { selectIsForeground } from "../redux/slices/device-slice";
 import { toastDismissed } from "../redux/slices/toast-slice";
 import { AppText } from "./app-text";
@@ -20,6 +21,7 @@ const BOTTOM_OFFSET = 84;
 export function Toast() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const toast = useSelector((state) => state.toast);
   const isForeground = useSelector(selectIsForeground);
@@ -55,7 +57,11 @@ export function Toast() {
         bottom: insets.bottom + BOTTOM_OFFSET,
       }}
     >
-      <View
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => dispatch(toastDismissed())}
+        style={{ boxShadow: `0 6px 24px -6px ${colors.backdrop}` }}
         className={`flex-row items-center gap-3 rounded-2xl border bg-surface px-4 ${toast.isError ? "border-danger" : "border-primary"}`}
       >
         <Icon
@@ -68,7 +74,7 @@ export function Toast() {
         {toast.undoAction && (
           <TextButton label={t("common.undo")} onPress={handleUndo} />
         )}
-      </View>
+      </Pressable>
     </KeyboardStickyView>
   );
 }

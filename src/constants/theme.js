@@ -25,12 +25,15 @@ const TINTED_COLOR_NAMES = [
 ];
 const TINT_ALPHA_HEX = "2e";
 
-const TINT_COLORS = Object.fromEntries(
-  TINTED_COLOR_NAMES.map((name) => [
-    `${name}-tint`,
-    SHARED_COLORS[name] + TINT_ALPHA_HEX,
-  ]),
-);
+const TINT_COLORS = {
+  ...Object.fromEntries(
+    TINTED_COLOR_NAMES.map((name) => [
+      `${name}-tint`,
+      SHARED_COLORS[name] + TINT_ALPHA_HEX,
+    ]),
+  ),
+  "primary-clear": `${SHARED_COLORS.primary}00`,
+};
 
 const THEME_COLORS = {
   dark: {

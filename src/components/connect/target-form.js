@@ -100,7 +100,7 @@ export function TargetForm({
           <TextField
             {...getFieldProps("ip")}
             inputMode="decimal"
-            placeholder="192.168.…"
+            placeholder={t("connect.ipPlaceholder")}
           />
         </View>
         <View className="flex-[2]">
@@ -121,6 +121,7 @@ export function TargetForm({
       <TextField
         {...getFieldProps("label")}
         caption={t("connect.optionalName")}
+        placeholder={t("connect.namePlaceholder")}
         error={getErrorText("label")}
       />
       <KindPicker

@@ -17,7 +17,7 @@ export function StatusPreview() {
     <>
       <View className="items-center overflow-hidden rounded-2xl bg-surface px-4 py-3.5">
         <LinearGradient
-          colors={[colors["primary-tint"], colors["violet-tint"]]}
+          colors={[colors["primary-tint"], colors["primary-clear"]]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
           style={StyleSheet.absoluteFill}

@@ -1,7 +1,10 @@
 import { i18n } from "../../lang/i18n";
 import { selectLanguage } from "../selectors/locale-selectors";
 import { selectExpectedBroadcastState } from "../selectors/status-selectors";
-import { foregroundServiceChanged } from "../slices/device-slice";
+import {
+  foregroundServiceChanged,
+  selectIsForeground,
+} from "../slices/device-slice";
 import {
   broadcastStateChanged,
   selectIsForeverOn,
@@ -15,7 +18,12 @@ function selectActiveIntervalSec(state) {
 }
 
 function selectNeedsForegroundService(state) {
-  return selectIsForeverOn(state) && state.settings.sendInBackground;
+  // The service can start only in the foreground, and Android can launch the
+  // app in the background.
+  const canRun =
+    selectIsForeground(state) ||
+    state.device.foregroundServiceState !== "stopped";
+  return selectIsForeverOn(state) && state.settings.sendInBackground && canRun;
 }
 
 async function updateForegroundService(isNeeded, api) {
@@ -27,6 +35,7 @@ async function updateForegroundService(isNeeded, api) {
     return;
   }
 
+  api.dispatch(foregroundServiceChanged("starting"));
   const t = i18n.getFixedT(selectLanguage(api.getState()));
   const serviceState = await api.pause(
     foregroundService

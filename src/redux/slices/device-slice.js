@@ -27,7 +27,7 @@ export const deviceSlice = createSlice({
     locale: { languageTags: [], uses24HourClock: null, timeZone: null },
     isHotspotConfirmed: false,
     isForeground: true,
-    /** "stopped", "running" or "refused". */
+    /** "stopped", "starting", "running" or "refused". */
     foregroundServiceState: "stopped",
   },
   reducers: {

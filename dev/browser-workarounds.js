@@ -1,0 +1,26 @@
+// The slider's web build caches its offset while its tab is off screen, and
+// measures again only after a resize event.
+document.addEventListener(
+  "pointerdown",
+  ({ target }) => {
+    if (target.closest("[role=slider]")) {
+      window.dispatchEvent(new Event("resize"));
+    }
+  },
+  { capture: true },
+);
+
+// React Native Web ignores submitBehavior, so Enter would add a line to the
+// message. Send is the last button in the message box.
+document.addEventListener(
+  "keydown",
+  (event) => {
+    const isPlainEnter =
+      event.key === "Enter" && !event.shiftKey && !event.isComposing;
+    if (isPlainEnter && event.target.matches("textarea[enterkeyhint=send]")) {
+      event.preventDefault();
+      event.target.parentElement.querySelector("button:last-of-type").click();
+    }
+  },
+  { capture: true },
+);

@@ -1,0 +1,23 @@
+import { test as baseTest } from "@playwright/test";
+
+import { startOscListener } from "../test/fakes/osc-listener";
+
+export const test = baseTest.extend({
+  // The relay forwards to this listener's port, so no test sends to port 9000.
+  async listener({ page }, provide) {
+    const listener = await startOscListener();
+    await provide(listener);
+    await page.close();
+    listener.close();
+  },
+});
+
+export function getControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true });
+}
+
+/** Sets one of the preview panel's checkboxes, such as "Wi-Fi off". */
+export async function simulateCondition(page, name, isActive = true) {
+  await getControl(page, "checkbox", `Simulate ${name}`).setChecked(isActive);
+  await page.evaluate(() => window.scrollTo(0, 0));
+}

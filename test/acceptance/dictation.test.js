@@ -1,0 +1,36 @@
+import {
+  fillField,
+  getButton,
+  getField,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from "../harness/render-app";
+
+it("check 5: puts dictated text in the box and sends nothing", async () => {
+  const { recognizer, listener } = await renderApp({
+    recognizerOptions: { permission: "granted" },
+  });
+  const packetsAtLaunch = [...listener.packets];
+
+  await pressButton("Start dictation");
+  await runAndSettle(() => recognizer.emitPartial("see you soon"));
+  await pressButton("Stop dictation");
+
+  expect(getField("Message")).toHaveDisplayValue("see you soon");
+  expect(listener.packets).toEqual(packetsAtLaunch);
+});
+
+it("check 6: disables the mic with a hint after a denial, and still sends typed text", async () => {
+  const { listener } = await renderApp({
+    recognizerOptions: { permissionAnswer: "denied" },
+  });
+
+  await pressButton("Start dictation");
+  await fillField("Message", "hello");
+  await pressButton("Send");
+
+  expect(getButton("Start dictation")).toBeDisabled();
+  expect(getButton("Open system settings")).toBeOnTheScreen();
+  expect(listener.getTexts()).toEqual(["hello"]);
+});
