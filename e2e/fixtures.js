@@ -1,5 +1,6 @@
 import { test as baseTest } from "@playwright/test";
 
+import { getServerPorts } from "../dev/ports";
 import { startOscListener } from "../test/fakes/osc-listener";
 
 export const test = baseTest.extend({
@@ -14,6 +15,11 @@ export const test = baseTest.extend({
 
 export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true });
+}
+
+export function getResolverUrl(page, path) {
+  const { resolverPort } = getServerPorts(Number(new URL(page.url()).port));
+  return `http://127.0.0.1:${resolverPort}${path}`;
 }
 
 /** Sets one of the preview panel's checkboxes, such as "Wi-Fi off". */

@@ -54,9 +54,16 @@ export function createBroadcastScheduler(sendQueue, sendRefresh) {
     scheduleRefresh();
   }
 
-  /** Refreshes at once, unless another deferral remains. */
-  function cancelDeferral(reason) {
-    deferralsByReason.delete(reason);
+  /** Refreshes at once, unless another deferral's `delayMs` is still running. */
+  function cancelDeferral(canceledReason) {
+    for (const [reason, { startedAt, delayMs }] of deferralsByReason) {
+      if (
+        reason === canceledReason ||
+        startedAt + delayMs <= performance.now()
+      ) {
+        deferralsByReason.delete(reason);
+      }
+    }
     lastRefreshAt = -Infinity;
     scheduleRefresh();
   }

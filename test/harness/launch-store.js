@@ -1,6 +1,7 @@
 import { readStoredState } from "../../src/redux/persistence/read-stored-state";
 import { createStore } from "../../src/redux/store";
 import { launchApp } from "../../src/redux/thunks/lifecycle-thunks";
+import { startBroadcast } from "../../src/redux/thunks/status-thunks";
 import { startTestDevice } from "./test-device";
 
 /** Launches the store with no screens. `options` are those of `startTestDevice`. */
@@ -36,4 +37,13 @@ export async function launchStore(options) {
         .messages.items.map(({ text, result }) => [text, result])
         .reverse(),
   };
+}
+
+/** Launches the store and starts broadcasting "AFK". */
+export async function launchBroadcast({ status, ...otherSlices } = {}) {
+  const app = await launchStore({
+    stored: { status: { text: "AFK", ...status }, ...otherSlices },
+  });
+  await app.dispatch(startBroadcast());
+  return app;
 }

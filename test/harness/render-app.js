@@ -13,7 +13,10 @@ export function advanceTime(durationMs) {
 
 /** Runs `action`, then lets promises, renders and packets settle. No time passes. */
 export async function runAndSettle(action) {
-  await act(async () => action());
+  // Not awaited: a handler's promise can depend on fake time passing.
+  await act(async () => {
+    action();
+  });
   await advanceTime(0);
 }
 
@@ -81,6 +84,11 @@ export function fillField(name, text) {
 export async function sendText(text) {
   await fillField("Message", text);
   await pressButton("Send");
+}
+
+export async function sendLink(text) {
+  await fillField("Video link", text);
+  await pressButton("Send to popup");
 }
 
 export function setNetworkType(type) {

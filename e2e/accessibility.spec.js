@@ -1,0 +1,31 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+import { test } from "./fixtures";
+import { tourScreens } from "./screen-tour";
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const colorScheme of ["dark", "light"]) {
+  test(`no screen state has a serious axe violation in the ${colorScheme} theme`, async ({
+    page,
+    listener,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+
+    await tourScreens(
+      page,
+      { language: "en", port: listener.port },
+      async (stateName) => {
+        expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
+      },
+    );
+  });
+}

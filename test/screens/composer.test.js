@@ -1,0 +1,177 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { getTimestampMinutesAgo } from "../fixtures/records";
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  getField,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAndSettle,
+  sendText,
+} from "../harness/render-app";
+
+function pressReturnKey() {
+  return runAndSettle(() => fireEvent(getField("Message"), "submitEditing"));
+}
+
+describe("under default settings", () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderApp();
+  });
+
+  it("sends prepared text", async () => {
+    await sendText("  cafe\u0301\r\n😀 ");
+
+    expect(device.listener.getTexts()).toEqual(["caf\u00e9\n😀"]);
+  });
+
+  it("clears the box on Send", async () => {
+    await sendText("hello");
+
+    expect(getField("Message")).toHaveDisplayValue("");
+  });
+
+  it("gives haptic feedback on Send", async () => {
+    await sendText("hello");
+
+    expect(device.services.haptics.playSendFeedback).toHaveBeenCalledTimes(1);
+  });
+
+  it("disables Send for whitespace", async () => {
+    await fillField("Message", " \n ");
+
+    expect(getButton("Send")).toBeDisabled();
+  });
+
+  it.each([
+    [0, 0],
+    [144, 1],
+    [145, 0],
+  ])(
+    "with %i characters, the return key sends %i packets",
+    async (length, expectedCount) => {
+      await fillField("Message", "x".repeat(length));
+
+      await pressReturnKey();
+
+      expect(device.listener.getInputs()).toHaveLength(expectedCount);
+    },
+  );
+
+  it("warns about more than nine lines without disabling Send", async () => {
+    await fillField("Message", "あ".repeat(136));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/only 9 lines/);
+    expect(getButton("Send")).toBeEnabled();
+  });
+
+  it("keeps oversized text in the box, with an error", async () => {
+    await fillField("Message", "x".repeat(2001));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/over 2000 characters/);
+    expect(getField("Message")).toHaveDisplayValue("x".repeat(2001));
+  });
+
+  it("says how much to cut when five parts are not enough", async () => {
+    await fillField("Message", "x".repeat(750));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "Too long even for 5 parts. Characters to cut: 30.",
+    );
+  });
+
+  describe("after Send in parts", () => {
+    beforeEach(async () => {
+      await fillField("Message", `${"x".repeat(140)}. The end.`);
+      await pressButton("Send in parts");
+    });
+
+    it("shows the progress", () => {
+      expect(screen.getByText("Sending part 1 of 2")).toBeOnTheScreen();
+    });
+
+    it("keeps the unsent part in the history on Cancel", async () => {
+      await pressButton("Cancel");
+
+      expect(getButton("The end., 21:42, Failed")).toBeOnTheScreen();
+    });
+  });
+
+  it("clears the chatbox, not the draft, with a silent empty message", async () => {
+    await fillField("Message", "draft");
+
+    await pressButton("Clear chatbox");
+
+    expect(device.listener.getInputs()).toEqual([["", true, false]]);
+    expect(getField("Message")).toHaveDisplayValue("draft");
+  });
+
+  it("restores the draft after a restart", async () => {
+    await fillField("Message", "unsent");
+    await advanceTime(1000);
+
+    await restartApp();
+
+    expect(getField("Message")).toHaveDisplayValue("unsent");
+  });
+
+  it("does not keep the screen on", () => {
+    expect(device.services.keepAwake.activeTags.size).toBe(0);
+  });
+});
+
+describe("with the timer on", () => {
+  beforeEach(() =>
+    renderApp({
+      stored: {
+        status: {
+          showTimer: true,
+          sessionStartedAt: getTimestampMinutesAgo(65),
+        },
+      },
+    }),
+  );
+
+  it("counts the timer line and says that it is added", async () => {
+    await fillField("Message", "hello");
+
+    expect(screen.getByText("19 / 144")).toBeOnTheScreen();
+    expect(
+      screen.getByText("“Online: 01:05” is added to each message."),
+    ).toBeOnTheScreen();
+  });
+
+  it("says when the timer line does not fit", async () => {
+    await fillField("Message", "x".repeat(140));
+
+    expect(screen.getByText(/timer doesn't fit/)).toBeOnTheScreen();
+  });
+});
+
+it("shows that live typing is on", async () => {
+  await renderApp({ stored: { settings: { liveTyping: true } } });
+
+  expect(screen.getByText(/^Live typing is on/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["Chat", ["chat"]],
+  ["Video", []],
+])(
+  "with Keep screen on, the %s tab holds the keep-awake tags %j",
+  async (tabName, expectedTags) => {
+    const { services } = await renderApp({
+      stored: { settings: { keepChatAwake: true } },
+    });
+
+    await pressControl("tab", tabName);
+
+    expect([...services.keepAwake.activeTags]).toEqual(expectedTags);
+  },
+);

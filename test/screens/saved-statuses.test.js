@@ -1,0 +1,75 @@
+import { screen } from "@testing-library/react-native";
+
+import { createTextRecords } from "../fixtures/records";
+import {
+  getButton,
+  getField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from "../harness/render-app";
+
+async function renderSavedStatuses(savedCount) {
+  const device = await renderApp({
+    url: "/status-message",
+    stored: {
+      status: { text: "Asleep {elapsed}" },
+      savedStatuses: { items: createTextRecords(savedCount) },
+    },
+  });
+  await pressButton("Saved statuses");
+  return device;
+}
+
+it("saves the current text with its placeholders", async () => {
+  const { storage } = await renderSavedStatuses(0);
+
+  await pressButton("Save current text");
+
+  expect(storage.readSlice("savedStatuses").items).toMatchObject([
+    { text: "Asleep {elapsed}" },
+  ]);
+});
+
+it("disables saving at 20", async () => {
+  await renderSavedStatuses(20);
+
+  expect(getButton("Save current text")).toBeDisabled();
+});
+
+it("uses a pressed status", async () => {
+  await renderSavedStatuses(2);
+
+  await pressButton("text 2");
+
+  expect(getField("Status text")).toHaveDisplayValue("text 2");
+});
+
+it("restores unsaved text that a pressed status replaced on Undo", async () => {
+  await renderSavedStatuses(2);
+  await pressButton("text 2");
+
+  await pressButton("Undo");
+
+  expect(getField("Status text")).toHaveDisplayValue("Asleep {elapsed}");
+});
+
+it("deletes a status", async () => {
+  const { storage } = await renderSavedStatuses(2);
+
+  await pressButton("Delete text 1");
+
+  expect(storage.readSlice("savedStatuses").items).toMatchObject([
+    { text: "text 2" },
+  ]);
+});
+
+it("previews the first chosen status when rotation is on", async () => {
+  await renderSavedStatuses(3);
+
+  await pressControl("switch", "Rotate statuses");
+  await pressControl("checkbox", "Include text 1 in the rotation");
+  await pressButton("Back");
+
+  expect(screen.getByText("text 2")).toBeOnTheScreen();
+});

@@ -1,0 +1,205 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { Platform } from "react-native";
+
+import { getTimestampMinutesAgo } from "../fixtures/records";
+import {
+  advanceTime,
+  fillField,
+  getButton,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAndSettle,
+  setNetworkType,
+  setSlider,
+} from "../harness/render-app";
+
+const RUNNING_TIMER = {
+  text: "AFK",
+  showTimer: true,
+  sessionStartedAt: getTimestampMinutesAgo(65),
+  lastForegroundAt: getTimestampMinutesAgo(1),
+};
+
+function renderStatus(status) {
+  return renderApp({ url: "/status-message", stored: { status } });
+}
+
+it("disables Start with neither text nor timer", async () => {
+  await renderStatus();
+
+  expect(getButton("Start")).toBeDisabled();
+});
+
+it("sends the timer line alone when the text is empty", async () => {
+  const { listener } = await renderStatus();
+  await pressControl("switch", "Show online timer");
+
+  await pressButton("Start");
+
+  expect(listener.getTexts()).toEqual(["Online: 00:00"]);
+});
+
+describe("with a running timer", () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderStatus(RUNNING_TIMER);
+  });
+
+  it("counts the timer line", () => {
+    expect(screen.getByText("17 / 144")).toBeOnTheScreen();
+  });
+
+  it("updates the preview each minute", async () => {
+    await advanceTime(60_000);
+
+    expect(screen.getByText("AFK\nOnline: 01:06")).toBeOnTheScreen();
+  });
+
+  it("previews truncated text, and still allows Start", async () => {
+    await fillField("Status text", "x".repeat(140));
+
+    expect(
+      screen.getByText(`${"x".repeat(129)}…\nOnline: 01:05`),
+    ).toBeOnTheScreen();
+    expect(getButton("Start")).toBeEnabled();
+  });
+
+  it("disables Start with an error for oversized text", async () => {
+    await fillField("Status text", "x".repeat(2001));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/over 2000 characters/);
+    expect(getButton("Start")).toBeDisabled();
+  });
+
+  it.each([
+    ["{time}", "AFK 21:42\nOnline: 01:05"],
+    ["{elapsed}", "AFK 01:05\nOnline: 01:05"],
+  ])(
+    "inserts %s and expands it in the preview",
+    async (placeholder, expectedPreview) => {
+      await pressButton(placeholder);
+
+      expect(screen.getByText(expectedPreview)).toBeOnTheScreen();
+    },
+  );
+
+  it("restarts the session on Reset", async () => {
+    await pressButton("Reset");
+
+    expect(screen.getByText("Today, 21:42")).toBeOnTheScreen();
+  });
+
+  it("keeps counting across a restart", async () => {
+    await pressButton("Reset");
+
+    await restartApp({ downtimeMs: 30 * 60_000 });
+    await pressButton("Yes");
+
+    expect(device.listener.getTexts()).toEqual(["Yes\nOnline: 00:30"]);
+  });
+
+  it.each([
+    ["Reset timer", "Yes\nOnline: 00:00"],
+    ["Keep counting", "Yes\nOnline: 08:05"],
+  ])("offers %j after seven hours away", async (buttonName, expectedText) => {
+    await restartApp({ downtimeMs: 7 * 3_600_000 });
+
+    await pressButton(buttonName);
+    await pressButton("Yes");
+
+    expect(device.listener.getTexts()).toEqual([expectedText]);
+  });
+});
+
+describe("while broadcasting", () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await renderStatus({ text: "AFK" });
+    await pressControl("switch", "Display forever");
+  });
+
+  it("turns Display forever off on Stop", async () => {
+    await pressButton("Stop");
+
+    expect(
+      screen.getByRole("switch", { name: "Display forever" }),
+    ).not.toBeChecked();
+  });
+
+  it("refreshes at the slider's interval", async () => {
+    await setSlider("Refresh interval", 12);
+    await advanceTime(12_000);
+
+    expect(device.udp.getTimeline()[1]).toEqual([12_000, "AFK"]);
+  });
+
+  it("neither renders nor writes for a refresh with unchanged text", async () => {
+    await advanceTime(5000);
+    device.commitCount = 0;
+    device.storage.writeCount = 0;
+
+    await advanceTime(120_000);
+
+    expect([device.commitCount, device.storage.writeCount]).toEqual([0, 0]);
+  });
+
+  it("stops with one tap on Chat", async () => {
+    await pressControl("tab", "Chat");
+
+    await pressButton("Stop broadcast");
+    await advanceTime(10_000);
+
+    expect(device.listener.getTexts()).toEqual(["AFK"]);
+  });
+
+  it("shows a pause on Chat", async () => {
+    await pressControl("tab", "Chat");
+
+    await setNetworkType("none");
+
+    expect(screen.getByText("Your status is paused")).toBeOnTheScreen();
+  });
+
+  describe("the dim screen", () => {
+    const EXIT_NAME = "Press and hold to wake the screen";
+
+    beforeEach(() => pressButton("Dim screen"));
+
+    it("lowers the brightness", () => {
+      expect(device.services.brightness.dim).toHaveBeenCalledTimes(1);
+    });
+
+    it("ignores a tap", async () => {
+      await pressButton(EXIT_NAME);
+
+      expect(getButton(EXIT_NAME)).toBeOnTheScreen();
+    });
+
+    it.each([
+      ["a long press", () => fireEvent(getButton(EXIT_NAME), "longPress")],
+      ["the back button", () => router.back()],
+      ["the app closing", () => screen.unmount()],
+    ])("restores the brightness after %s", async (_title, leaveScreen) => {
+      await runAndSettle(leaveScreen);
+
+      expect(device.services.brightness.restore).toHaveBeenCalledTimes(1);
+    });
+  });
+
+  if (Platform.OS === "android") {
+    it("starts the foreground service from its switch", async () => {
+      await pressControl("switch", "Keep sending with the screen off");
+
+      expect(device.services.foregroundService.start).toHaveBeenCalledTimes(1);
+    });
+  } else {
+    it("explains that the app must stay open", () => {
+      expect(screen.getByText(/^Headnote must stay open/)).toBeOnTheScreen();
+    });
+  }
+});
