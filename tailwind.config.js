@@ -9,6 +9,8 @@ module.exports = {
   content: { relative: true, files: ["./app/**/*.js", "./src/**/*.js"] },
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // React Native components need no element reset.
+  corePlugins: { preflight: false },
   theme: {
     colors,
     fontSize: {

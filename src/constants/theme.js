@@ -64,7 +64,7 @@ const THEME_COLORS = {
     accent: "#155e75",
     danger: "#b91c1c",
     warning: "#92400e",
-    success: "#047857",
+    success: "#046c4e",
   },
 };
 
