@@ -61,7 +61,7 @@ module.exports = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-speech-recognition",
     ["expo-localization", { supportedLocales: LANGUAGES }],
     // A release build needs cleartext to reach an http:// resolver.

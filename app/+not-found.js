@@ -1,5 +1,10 @@
-import { Redirect } from "expo-router";
+import { router } from "expo-router";
+import { useEffect } from "react";
 
 export default function NotFoundRoute() {
-  return <Redirect href="/" />;
+  // Not a Redirect, which would stack a second copy of the tabs.
+  useEffect(() => {
+    router.dismissTo("/");
+  }, []);
+  return null;
 }

@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import { useEffect } from "react";
@@ -15,14 +16,17 @@ import { Icon } from "./icon";
 import { TextButton } from "./text-button";
 
 const TOAST_DURATION_MS = 6000;
-// Clears the Start and Stop button at the bottom of Status.
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 12;
+// Clears the Start and Stop button.
+const STATUS_BOTTOM_OFFSET = 84;
 
 export function Toast() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const bottomOffset =
+    usePathname() === "/status-message" ? STATUS_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const toast = useSelector((state) => state.toast);
   const isForeground = useSelector(selectIsForeground);
 
@@ -54,7 +58,7 @@ export function Toast() {
         position: "absolute",
         left: 16,
         right: 16,
-        bottom: insets.bottom + BOTTOM_OFFSET,
+        bottom: insets.bottom + bottomOffset,
       }}
     >
       <Pressable

@@ -5,6 +5,7 @@ import {
   advanceTime,
   fillField,
   getButton,
+  getTab,
   pressButton,
   renderApp,
   restartApp,
@@ -22,7 +23,7 @@ it("check 1: saves a valid target as active and opens Chat", async () => {
   expect(storage.readSlice("targets").items).toMatchObject([
     { ip: "192.168.1.20", port: 9000, isActive: true },
   ]);
-  expect(screen.getByRole("tab", { name: "Chat" })).toBeSelected();
+  expect(getTab("Chat")).toBeSelected();
 });
 
 it("check 2: shows an inline error for an invalid address and saves nothing", async () => {

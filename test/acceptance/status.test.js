@@ -4,8 +4,8 @@ import { getTimestampMinutesAgo } from "../fixtures/records";
 import {
   advanceTime,
   fillField,
+  openTab,
   pressButton,
-  pressControl,
   renderApp,
   sendText,
   setForeground,
@@ -14,7 +14,7 @@ import {
 
 async function renderBroadcast(status) {
   const device = await renderApp({ stored: { status } });
-  await pressControl("tab", "Status");
+  await openTab("Status");
   await fillField("Status text", "AFK");
   await pressButton("Start");
   return device;
@@ -67,7 +67,7 @@ describe("check 8", () => {
 
 it("check 9: delivers only the last of three queued messages, 1.5 s after the status", async () => {
   const { udp } = await renderBroadcast();
-  await pressControl("tab", "Chat");
+  await openTab("Chat");
 
   for (const text of ["one", "two", "three"]) {
     await sendText(text);

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import {
   fillField,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -15,7 +16,7 @@ const resolver = setUpResolver();
 it("check 10: sends a pasted link to the keyboard popup", async () => {
   const { services, listener } = await renderApp();
   services.clipboard.readText.mockResolvedValue(VIDEO_URL);
-  await pressControl("tab", "Video");
+  await openTab("Video");
 
   await pressButton("Paste");
   await pressButton("Send to popup");
@@ -28,7 +29,7 @@ it("check 11: sends the original link after the resolver returns 500", async () 
   await pressButton("Settings");
   await fillField("Resolver address", `${resolver.baseUrl}/error`);
   await pressButton("Back");
-  await pressControl("tab", "Video");
+  await openTab("Video");
   await pressControl("switch", "Resolve for headset");
   await fillField("Video link", VIDEO_URL);
   await pressButton("Send to popup");

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { splitIntoChunks } from "../../src/chatbox/chunks";
 import { prepareText } from "../../src/chatbox/text";

@@ -1,6 +1,8 @@
+import Slider from "@react-native-community/slider";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Profiler } from "react";
+import { Platform } from "react-native";
 
 import { AppRoot } from "../../src/app-root";
 import { startTestDevice } from "./test-device";
@@ -65,6 +67,14 @@ export function getButton(name) {
   return screen.getByRole("button", { name });
 }
 
+export function getTab(name) {
+  return screen.getByRole(Platform.OS === "ios" ? "button" : "tab", { name });
+}
+
+export function openTab(name) {
+  return runAndSettle(() => fireEvent.press(getTab(name)));
+}
+
 export function getField(name) {
   return screen.getByLabelText(name);
 }
@@ -107,5 +117,7 @@ export function swipeRow(name) {
 }
 
 export function setSlider(name, value) {
-  return runAndSettle(() => fireEvent(getField(name), "valueChange", value));
+  return runAndSettle(() =>
+    fireEvent(getField(name).findByType(Slider), "valueChange", value),
+  );
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { transcriptAppended } from "../../src/redux/slices/draft-slice";
 import { refillDraft, typeDraft } from "../../src/redux/thunks/draft-thunks";

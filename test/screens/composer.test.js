@@ -6,8 +6,8 @@ import {
   fillField,
   getButton,
   getField,
+  openTab,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
   runAndSettle,
@@ -170,7 +170,7 @@ it.each([
       stored: { settings: { keepChatAwake: true } },
     });
 
-    await pressControl("tab", tabName);
+    await openTab(tabName);
 
     expect([...services.keepAwake.activeTags]).toEqual(expectedTags);
   },

@@ -5,6 +5,8 @@ import {
   fillField,
   getButton,
   getField,
+  getTab,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -137,7 +139,7 @@ describe("with saved targets", () => {
       stored: { targets: { items: [TARGET, OTHER_TARGET] } },
     });
     getStoredTargets = () => storage.readSlice("targets").items;
-    await pressControl("tab", "Video");
+    await openTab("Video");
     await pressButton("Change device");
   });
 
@@ -153,7 +155,7 @@ describe("with saved targets", () => {
   it("leads to Chat from any tab", async () => {
     await pressButton(/^Desk PC,/);
 
-    expect(screen.getByRole("tab", { name: "Chat" })).toBeSelected();
+    expect(getTab("Chat")).toBeSelected();
   });
 
   it("updates a saved address instead of adding it again", async () => {

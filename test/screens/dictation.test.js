@@ -6,8 +6,8 @@ import {
   fillField,
   getButton,
   getField,
+  openTab,
   pressButton,
-  pressControl,
   renderApp,
   runAndSettle,
   setForeground,
@@ -55,10 +55,10 @@ describe("while listening", () => {
 
   it.each([
     ["the app is backgrounded", () => setForeground(false)],
-    ["Chat loses focus", () => pressControl("tab", "Status")],
+    ["Chat loses focus", () => openTab("Status")],
   ])("stops and keeps the transcript when %s", async (_title, leaveChat) => {
     await leaveChat();
-    await pressControl("tab", "Chat");
+    await openTab("Chat");
 
     expect(recognizer.isListening).toBe(false);
     expect(getField("Message")).toHaveDisplayValue("ok see you");

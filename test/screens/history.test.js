@@ -17,6 +17,7 @@ import {
   setForeground,
   swipeRow,
 } from "../harness/render-app";
+import { spyOnRowRenders } from "../harness/row-renders";
 
 function getRowNames() {
   return screen
@@ -152,4 +153,17 @@ it("tells a returning player that backgrounding stopped a queued message", async
   await setForeground(true);
 
   expect(screen.getByRole("alert")).toHaveTextContent(/didn't go out/);
+});
+
+it("renders no row for a keystroke", async () => {
+  const rowRenders = spyOnRowRenders();
+  await renderApp({
+    stored: { messages: { items: [createMessageRecord("hello")] } },
+  });
+  expect(rowRenders).toHaveBeenCalled();
+  rowRenders.mockClear();
+
+  await fillField("Message", "h");
+
+  expect(rowRenders).not.toHaveBeenCalled();
 });

@@ -7,6 +7,7 @@ import {
   advanceTime,
   fillField,
   getButton,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -138,6 +139,18 @@ describe("while broadcasting", () => {
     expect(device.udp.getTimeline()[1]).toEqual([12_000, "AFK"]);
   });
 
+  it("lets a screen reader adjust the interval", async () => {
+    const slider = screen.getByRole("adjustable", { name: "Refresh interval" });
+
+    await runAndSettle(() =>
+      fireEvent(slider, "accessibilityAction", {
+        nativeEvent: { actionName: "increment" },
+      }),
+    );
+
+    expect(slider).toHaveAccessibilityValue({ text: "6 s" });
+  });
+
   it("neither renders nor writes for a refresh with unchanged text", async () => {
     await advanceTime(5000);
     device.commitCount = 0;
@@ -149,7 +162,7 @@ describe("while broadcasting", () => {
   });
 
   it("stops with one tap on Chat", async () => {
-    await pressControl("tab", "Chat");
+    await openTab("Chat");
 
     await pressButton("Stop broadcast");
     await advanceTime(10_000);
@@ -158,7 +171,7 @@ describe("while broadcasting", () => {
   });
 
   it("shows a pause on Chat", async () => {
-    await pressControl("tab", "Chat");
+    await openTab("Chat");
 
     await setNetworkType("none");
 

@@ -1,19 +1,10 @@
 import { NativeModules } from "react-native";
 
-import { createUdpService } from "../../src/services/udp";
 import { decodeOscPacket } from "../fakes/osc-listener";
-import {
-  advanceTime,
-  getButton,
-  pressButton,
-  renderRoutes,
-} from "../harness/render-app";
-import { startTestDevice } from "../harness/test-device";
+import { advanceTime, getButton, pressButton } from "../harness/render-app";
+import { renderAppWithUdpAdapter } from "../harness/udp-adapter";
 
 const nativeModule = NativeModules.UdpSockets;
-
-// react-native-udp logs each bind.
-jest.spyOn(console, "log").mockImplementation(() => {});
 
 describe.each([
   ["a bind error", () => nativeModule.failNextCall("bind")],
@@ -21,10 +12,7 @@ describe.each([
   ["a callback that never fires", () => nativeModule.stallNextCall("send")],
 ])("through react-native-udp, after %s", (_title, scriptFailure) => {
   beforeEach(async () => {
-    nativeModule.reset();
-    const device = await startTestDevice();
-    device.services.udp = createUdpService();
-    await renderRoutes(device);
+    const device = await renderAppWithUdpAdapter();
     device.services.udp.discardSocket();
     scriptFailure();
     await pressButton("Yes");

@@ -6,8 +6,8 @@ import {
   fillField,
   getButton,
   getField,
+  openTab,
   pressButton,
-  pressControl,
   renderApp,
   sendLink,
   setForeground,
@@ -184,7 +184,7 @@ it("refreshes the status at once on Resume now", async () => {
     stored: { status: { text: "AFK" } },
   });
   await pressButton("Start");
-  await pressControl("tab", "Video");
+  await openTab("Video");
   await sendLink(VIDEO_URL);
   await advanceTime(4000);
 

@@ -1,6 +1,5 @@
 import { getStringAsync } from "expo-clipboard";
 import { impactAsync } from "expo-haptics";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getCalendars, getLocales } from "expo-localization";
 import { Appearance, Linking } from "react-native";
 
@@ -15,7 +14,6 @@ jest.mock("expo-speech-recognition", () => ({
 }));
 jest.mock("expo-clipboard");
 jest.mock("expo-haptics");
-jest.mock("expo-keep-awake");
 jest.mock("expo-localization");
 
 const services = createDeviceServices();
@@ -62,19 +60,6 @@ describe("haptics", () => {
     services.haptics.playSendFeedback();
 
     expect(impactAsync).toHaveBeenCalledWith("light");
-  });
-});
-
-describe("keepAwake", () => {
-  it.each([
-    [true, activateKeepAwakeAsync],
-    [false, deactivateKeepAwake],
-  ])("passes the tag when isActive is %s", (isActive, expectedFunction) => {
-    expectedFunction.mockResolvedValue();
-
-    services.keepAwake.setActive("broadcast", isActive);
-
-    expect(expectedFunction).toHaveBeenCalledWith("broadcast");
   });
 });
 

@@ -1,14 +1,23 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
 import { AppText } from "../app-text";
 import { Icon } from "../icon";
 import { Touchable } from "../touchable";
 
+// iOS has no trait for "tab" or "tablist"; it reads buttons in a tab bar as tabs.
+const ROLES = Platform.select({
+  ios: { bar: "tabbar", tab: "button" },
+  default: { bar: "tablist", tab: "tab" },
+});
+
 /** The tab bar of a TopTabs navigator. Each screen's options give `title` and `icon`. */
 export function PillTabBar({ state, descriptors, navigation }) {
   return (
-    <View role="tablist" className="flex-row rounded-3xl bg-surface p-1.5">
+    <View
+      accessibilityRole={ROLES.bar}
+      className="flex-row rounded-3xl bg-surface p-1.5"
+    >
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
         const isSelected = index === state.index;
@@ -16,7 +25,7 @@ export function PillTabBar({ state, descriptors, navigation }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={ROLES.tab}
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}

@@ -34,8 +34,9 @@ export function DimScreen() {
     <Pressable
       role="button"
       aria-label={t("dim.exitHint")}
-      accessibilityActions={[{ name: "activate" }]}
+      accessibilityActions={[{ name: "activate", label: t("common.back") }]}
       onAccessibilityAction={goBack}
+      onAccessibilityTap={goBack}
       onAccessibilityEscape={goBack}
       delayLongPress={LONG_PRESS_MS}
       onLongPress={goBack}
