@@ -58,6 +58,7 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: "error",
+      "import/named": "error",
       "no-nested-ternary": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",

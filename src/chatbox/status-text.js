@@ -4,7 +4,7 @@ import { truncateEnd } from "./text";
 export const TIME_PLACEHOLDER = "{time}";
 export const ELAPSED_PLACEHOLDER = "{elapsed}";
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 
 /** Formats a duration as HH:MM. Hours do not wrap; a negative duration is 00:00. */

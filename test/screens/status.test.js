@@ -60,6 +60,14 @@ describe("with a running timer", () => {
     expect(screen.getByText("AFK\nOnline: 01:06")).toBeOnTheScreen();
   });
 
+  it("runs no timer until the next minute", async () => {
+    await advanceTime(5000);
+
+    await runAndSettle(() => jest.advanceTimersToNextTimer());
+
+    expect(performance.now()).toBe(60_000);
+  });
+
   it("previews truncated text, and still allows Start", async () => {
     await fillField("Status text", "x".repeat(140));
 
