@@ -22,6 +22,13 @@ export function addPersistenceListeners(listeners, persistor) {
       state !== previousState &&
       action.type !== FLUSH &&
       !isContinuousInput(action),
-    effect: () => persistor.flush(),
+    async effect(_action, { subscribe, unsubscribe }) {
+      // Waiting one microtask lets the packet leave first, and turns all the
+      // actions of one tap into one write.
+      unsubscribe();
+      await Promise.resolve();
+      subscribe();
+      persistor.flush();
+    },
   });
 }
