@@ -21,9 +21,9 @@ export function formatTimerLine(durationMs) {
   return `Online: ${formatElapsedTime(durationMs)}`;
 }
 
-export function expandPlaceholders(template, { localTime, elapsedMs }) {
+export function expandPlaceholders(template, { getLocalTime, elapsedMs }) {
   return template
-    .replaceAll(TIME_PLACEHOLDER, localTime)
+    .replaceAll(TIME_PLACEHOLDER, getLocalTime)
     .replaceAll(ELAPSED_PLACEHOLDER, formatElapsedTime(elapsedMs));
 }
 

@@ -35,7 +35,7 @@ describe("expandPlaceholders", () => {
   ])("expands %j to %j", (template, expectedText) => {
     expect(
       expandPlaceholders(template, {
-        localTime: "21:42",
+        getLocalTime: () => "21:42",
         elapsedMs: 3_900_000,
       }),
     ).toBe(expectedText);

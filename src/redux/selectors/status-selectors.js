@@ -20,7 +20,7 @@ function selectElapsedMs({ status }, now) {
 
 function selectExpandedText(state, template, now) {
   return expandPlaceholders(prepareText(template), {
-    localTime: selectDateFormatters(state).formatTime(now),
+    getLocalTime: () => selectDateFormatters(state).formatTime(now),
     elapsedMs: selectElapsedMs(state, now),
   });
 }
