@@ -25,11 +25,13 @@ for (const language of ["en", "de", "ja"]) {
           await tourScreens(
             page,
             { language, port: listener.port },
-            (stateName) =>
-              page.screenshot({
+            async (stateName) => {
+              await page.evaluate(() => window.scrollTo(0, 0));
+              await page.screenshot({
                 path: `screenshots/${variantName}/${stateName}.png`,
                 animations: "disabled",
-              }),
+              });
+            },
           );
         });
       });

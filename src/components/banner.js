@@ -23,7 +23,7 @@ export function Banner({ tone, icon, text, children }) {
     <View
       className={`flex-row flex-wrap items-center justify-end gap-x-5 rounded-2xl px-4 ${TONE_CLASSES[tone]}`}
     >
-      <View className="max-w-full grow flex-row items-center gap-2.5 py-2.5">
+      <View className="grow basis-[160px] flex-row items-center gap-2.5 py-2.5">
         {icon ? (
           <Icon icon={icon} color={tone} size={18} />
         ) : (

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { useServices } from "../contexts/services-context";
-import { findNearestLocale } from "../dictation/find-nearest-locale";
+import { findNearestLocale } from "../lang/find-nearest-locale";
 import { transcriptAppended } from "../redux/slices/draft-slice";
 import { toastShown } from "../redux/slices/toast-slice";
 import { useSetting } from "./use-setting";

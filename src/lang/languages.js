@@ -1,4 +1,4 @@
-import { findNearestLocale } from "../dictation/find-nearest-locale";
+import { findNearestLocale } from "./find-nearest-locale";
 
 export const LANGUAGE_CODES = [
   "en",

@@ -79,6 +79,12 @@ describe("a queued message", () => {
     expect(app.getHistory()[1]).toEqual(["second", "replaced"]);
   });
 
+  it("is reported to the player when a newer one replaces it", async () => {
+    await app.dispatch(sendTyped("third"));
+
+    expect(app.getState().toast.messageKey).toBe("toasts.messageReplaced");
+  });
+
   it.each([
     ["a target switch", () => app.dispatch(connectToTarget(OTHER_TARGET))],
     ["backgrounding", () => app.setForeground(false)],

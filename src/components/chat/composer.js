@@ -10,6 +10,7 @@ import { parseMessageText } from "../../chatbox/text";
 import { joinTranscript } from "../../dictation/join-transcript";
 import { useClockSelector } from "../../hooks/use-clock-selector";
 import { useDictation } from "../../hooks/use-dictation";
+import { useIsNarrowScreen } from "../../hooks/use-is-narrow-screen";
 import { selectTimerLine } from "../../redux/selectors/status-selectors";
 import { selectDraftText } from "../../redux/slices/draft-slice";
 import { selectIsTimerInChat } from "../../redux/slices/status-slice";
@@ -34,6 +35,7 @@ export function Composer() {
   const draftText = useSelector(selectDraftText);
   const timerLine = useClockSelector(selectChatTimerLine);
   const dictation = useDictation();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const isListening = dictation.phase === "listening";
   const fieldText = joinTranscript(draftText, dictation.transcript);
@@ -58,7 +60,7 @@ export function Composer() {
         className="rounded-3xl"
         inputClassName="min-h-[88px] px-4 pb-1 pt-4 text-large"
       >
-        <View className="flex-row flex-wrap items-center justify-end gap-1.5 p-2.5 pl-4">
+        <View className="flex-row flex-wrap items-center justify-end p-2.5 pl-4">
           <View className="grow">
             <CharacterCounter
               length={
@@ -66,20 +68,22 @@ export function Composer() {
               }
             />
           </View>
-          <IconButton
-            variant="outlined"
-            icon={MessageCircleOff}
-            label={t("chat.clearChatbox")}
-            onPress={() => dispatch(clearChatbox())}
-          />
-          <DictationButton dictation={dictation} />
-          <Button
-            isPill
-            icon={Send}
-            label={t("chat.send")}
-            disabled={error !== null || isListening}
-            onPress={() => dispatch(sendDraft())}
-          />
+          <View className="flex-row items-center gap-1.5">
+            <IconButton
+              variant="outlined"
+              icon={MessageCircleOff}
+              label={t("chat.clearChatbox")}
+              onPress={() => dispatch(clearChatbox())}
+            />
+            <DictationButton dictation={dictation} />
+            <Button
+              isPill
+              icon={isNarrowScreen ? null : Send}
+              label={t("chat.send")}
+              disabled={error !== null || isListening}
+              onPress={() => dispatch(sendDraft())}
+            />
+          </View>
         </View>
       </InputFrame>
       <DictationNotice dictation={dictation} />

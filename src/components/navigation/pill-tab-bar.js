@@ -1,6 +1,7 @@
 import { Platform, View } from "react-native";
 
 import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
+import { useIsNarrowScreen } from "../../hooks/use-is-narrow-screen";
 import { AppText } from "../app-text";
 import { Icon } from "../icon";
 import { Touchable } from "../touchable";
@@ -13,6 +14,7 @@ const ROLES = Platform.select({
 
 /** The tab bar of a TopTabs navigator. Each screen's options give `title` and `icon`. */
 export function PillTabBar({ state, descriptors, navigation }) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View
       accessibilityRole={ROLES.bar}
@@ -31,7 +33,7 @@ export function PillTabBar({ state, descriptors, navigation }) {
             onPress={() => navigation.navigate(route.name)}
             className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-[18px] px-1.5 ${isSelected ? "bg-primary-tint" : ""}`}
           >
-            <Icon icon={icon} color={color} size={18} />
+            {!isNarrowScreen && <Icon icon={icon} color={color} size={18} />}
             <AppText
               variant="control"
               color={color}

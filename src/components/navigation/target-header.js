@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { useAnnouncement } from "../../hooks/use-announcement";
+import { useIsNarrowScreen } from "../../hooks/use-is-narrow-screen";
 import { selectIsWifiOn } from "../../redux/slices/device-slice";
 import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
 import { AppText } from "../app-text";
@@ -27,6 +28,7 @@ const selectDisplayedStatus = (state) =>
 export function TargetHeader({ target }) {
   const { t } = useTranslation();
   const status = useSelector(selectDisplayedStatus);
+  const isNarrowScreen = useIsNarrowScreen();
   const statusText = t(`connection.${status}`);
   useAnnouncement(statusText);
 
@@ -38,7 +40,7 @@ export function TargetHeader({ target }) {
         onPress={() => router.navigate("/connect")}
         className="flex-1 flex-row items-center gap-3"
       >
-        <IconTile {...TARGET_KIND_TILES[target.kind]} />
+        {!isNarrowScreen && <IconTile {...TARGET_KIND_TILES[target.kind]} />}
         <View className="flex-1">
           <View className="flex-row items-center gap-1">
             <AppText

@@ -40,6 +40,8 @@ export function VideoSendResult() {
   if (!result) {
     return <InlineMessage text={t("video.hint")} />;
   }
+  // Every notice but "offline" describes a link that was sent.
+  const isNoticeShown = notice && (result === "sent" || notice === "offline");
   const hasNoResolver = NO_RESOLVER_NOTICES.includes(notice);
   return (
     <View className="gap-2">
@@ -47,7 +49,7 @@ export function VideoSendResult() {
         tone={RESULT_TONES[result]}
         text={t(`video.results.${result}`)}
       />
-      {notice && (
+      {isNoticeShown && (
         <InlineMessage
           tone={notice === "cleaned" ? "muted" : "warning"}
           text={t(`video.notices.${notice}`)}

@@ -57,7 +57,9 @@ export function deliverMessage(message) {
     const result = outcome === "canceled" ? "failed" : outcome;
     dispatch(messageUpdated({ id, result }));
 
-    if (result === "sent" && source === "video") {
+    if (result === "replaced") {
+      dispatch(toastShown({ messageKey: "toasts.messageReplaced" }));
+    } else if (result === "sent" && source === "video") {
       dispatch(videoDeferralStarted());
     } else if (result === "sent") {
       // A refresh repeats a status, so a status needs no time to be read.

@@ -1,4 +1,4 @@
-import { findNearestLocale } from "../../src/dictation/find-nearest-locale";
+import { findNearestLocale } from "../../src/lang/find-nearest-locale";
 
 const IOS_LOCALES = [
   "de-AT",
