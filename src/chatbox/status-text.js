@@ -8,7 +8,7 @@ export const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 
 /** Formats a duration as HH:MM. Hours do not wrap; a negative duration is 00:00. */
-export function formatElapsedTime(durationMs) {
+function formatElapsedTime(durationMs) {
   const totalMinutes = Math.max(0, Math.floor(durationMs / MS_PER_MINUTE));
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;

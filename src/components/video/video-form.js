@@ -1,62 +1,27 @@
-import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
-import { isOversized, MAX_INPUT_LENGTH } from "../../constants/limits";
-import { videoTextChanged } from "../../redux/slices/video-form-slice";
-import {
-  pasteVideoLink,
-  submitVideoForm,
-} from "../../redux/thunks/video-thunks";
-import { extractVideoUrl } from "../../video/extract-video-url";
+import { isOversized } from "../../constants/limits";
+import { submitVideoForm } from "../../redux/thunks/video-thunks";
 import { Button } from "../button";
-import { InlineMessage } from "../inline-message";
 import { RowGroup } from "../row-group";
 import { SectionLabel } from "../section-label";
 import { SettingSwitch } from "../setting-switch";
-import { TextButton } from "../text-button";
-import { UrlField } from "../text-field";
 import { VideoDeferralBanner } from "./video-deferral-banner";
+import { VideoLinkField } from "./video-link-field";
 import { VideoSendResult } from "./video-send-result";
 
 export function VideoForm() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { text, error, suggestedUrl } = useSelector((state) => state.videoForm);
-  const isCleartextUrl = /^http:/i.test(extractVideoUrl(text).url ?? "");
-  const errorText = isOversized(text)
-    ? t("text.oversized", { max: MAX_INPUT_LENGTH })
-    : error && t(`video.errors.${error}`, { max: MAX_MESSAGE_LENGTH });
-
+  const isTextOversized = useSelector((state) =>
+    isOversized(state.videoForm.text),
+  );
   return (
     <View className="gap-3">
-      <UrlField
-        label={t("video.link")}
-        value={text}
-        error={errorText}
-        enterKeyHint="send"
-        onChangeText={(newText) => dispatch(videoTextChanged(newText))}
-        onSubmitEditing={() => dispatch(submitVideoForm())}
-      >
-        <TextButton
-          icon={ClipboardPaste}
-          label={t("video.paste")}
-          onPress={() => dispatch(pasteVideoLink())}
-        />
-      </UrlField>
-      {suggestedUrl && (
-        <Button
-          variant="secondary"
-          label={t("video.useShorterLink")}
-          onPress={() => dispatch(videoTextChanged(suggestedUrl))}
-        />
-      )}
-      {isCleartextUrl && (
-        <InlineMessage tone="warning" text={t("video.cleartextWarning")} />
-      )}
+      <VideoLinkField />
       <RowGroup>
         <SettingSwitch
           name="resolveForHeadset"
@@ -68,7 +33,7 @@ export function VideoForm() {
       </RowGroup>
       <Button
         label={t("video.send")}
-        disabled={isOversized(text)}
+        disabled={isTextOversized}
         onPress={() => dispatch(submitVideoForm())}
       />
       <VideoSendResult />
