@@ -55,7 +55,13 @@ const stepArbitrary = fc.record({
     "recover",
     "recover",
   ),
-  delayMs: fc.oneof(fc.constantFrom(0, 1500, 3000), fc.nat(1500), fc.nat(7000)),
+  // Mostly within the rate limit, where sends compete for the queue's slot.
+  delayMs: fc.oneof(
+    fc.constantFrom(0, 1500, 3000),
+    fc.nat(300),
+    fc.nat(1500),
+    fc.nat(5000),
+  ),
 });
 
 /** Runs `steps`, and records the broadcast state at the moment of each datagram. */
@@ -74,6 +80,8 @@ async function runScenario(steps) {
     await sendDatagram(...args);
     datagrams[index].broadcastState = broadcastState;
   };
+
+  await app.dispatch(startBroadcast());
 
   const countReplaced = () =>
     app.getHistory().filter(([, result]) => result === "replaced").length;
@@ -98,12 +106,12 @@ async function runScenario(steps) {
 function assertForAllScenarios(assertion) {
   return fc.assert(
     fc.asyncProperty(
-      fc.array(stepArbitrary, { minLength: 10, maxLength: 24 }),
+      fc.array(stepArbitrary, { minLength: 20, maxLength: 24 }),
       async (steps) => {
         assertion(await runScenario(steps));
       },
     ),
-    { ...PROPERTY_OPTIONS, numRuns: 40 },
+    { ...PROPERTY_OPTIONS, numRuns: 100, endOnFailure: true },
   );
 }
 
