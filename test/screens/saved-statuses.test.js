@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createTextRecords } from "../fixtures/records";
 import {
+  fillField,
   getButton,
   getField,
   pressButton,
@@ -52,6 +53,18 @@ it("restores unsaved text that a pressed status replaced on Undo", async () => {
   await pressButton("Undo");
 
   expect(getField("Status text")).toHaveDisplayValue("Asleep {elapsed}");
+});
+
+it("restores oversized text that a pressed status replaced on Undo", async () => {
+  await renderSavedStatuses(2);
+  await pressButton("Back");
+  await fillField("Status text", "x".repeat(2001));
+  await pressButton("Saved statuses");
+  await pressButton("text 2");
+
+  await pressButton("Undo");
+
+  expect(getField("Status text")).toHaveDisplayValue("x".repeat(2001));
 });
 
 it("deletes a status", async () => {

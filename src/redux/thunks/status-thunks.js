@@ -8,6 +8,7 @@ import {
   selectStatusBody,
 } from "../selectors/status-selectors";
 import { refreshFailed } from "../slices/connection-slice";
+import { getFieldText } from "../slices/field-text";
 import {
   refreshBegan,
   rotationSwitched,
@@ -86,7 +87,7 @@ export function saveStatus(text) {
 
 export function applySavedStatus(text) {
   return (dispatch, getState) => {
-    const previousText = getState().status.text;
+    const previousText = getFieldText(getState().status);
     const isPreviousTextSaved = selectSavedStatuses(getState()).some(
       (saved) => saved.text === previousText,
     );
