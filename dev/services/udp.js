@@ -1,8 +1,9 @@
+import { createSerialQueue } from "../../src/services/serial-queue";
 import { RELAY_URL } from "../server-urls";
 
 /** Sends each datagram through the relay, to 127.0.0.1 whatever its `ip` is. */
 export function createUdpStandIn(sendFailure) {
-  let previousSend = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   async function postDatagram(bytes, { ip, port }) {
     if (sendFailure.isActive()) {
@@ -20,9 +21,7 @@ export function createUdpStandIn(sendFailure) {
   return {
     sendDatagram(bytes, target) {
       // Concurrent HTTP requests can reach the relay in any order.
-      const send = previousSend.then(() => postDatagram(bytes, target));
-      previousSend = send.catch(() => {});
-      return send;
+      return enqueueTask(() => postDatagram(bytes, target));
     },
     discardSocket() {},
   };

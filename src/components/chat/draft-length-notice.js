@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import { splitIntoChunks } from "../../chatbox/chunks";
-import { MAX_CHUNK_COUNT, MAX_INPUT_LENGTH } from "../../constants/limits";
+import { MAX_CHUNK_COUNT } from "../../constants/limits";
+import { getOversizedMessage } from "../../lang/oversized-message";
 import { sendDraftChunks } from "../../redux/thunks/draft-thunks";
 import { Button } from "../button";
 import { InlineMessage } from "../inline-message";
@@ -15,12 +16,7 @@ export function DraftLengthNotice({ text, error, canSend }) {
   const dispatch = useDispatch();
 
   if (error === "oversized") {
-    return (
-      <InlineMessage
-        tone="danger"
-        text={t("text.oversized", { max: MAX_INPUT_LENGTH })}
-      />
-    );
+    return <InlineMessage tone="danger" text={getOversizedMessage(t)} />;
   }
   if (error !== "tooLong") {
     return <LineLimitWarning text={text} />;

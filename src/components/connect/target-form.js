@@ -4,10 +4,8 @@ import { View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { DEFAULT_OSC_PORT } from "../../chatbox/protocol";
-import {
-  MAX_INPUT_LENGTH,
-  MAX_TARGET_LABEL_LENGTH,
-} from "../../constants/limits";
+import { MAX_TARGET_LABEL_LENGTH } from "../../constants/limits";
+import { getOversizedMessage } from "../../lang/oversized-message";
 import { getAddressWarning } from "../../network/address-warning";
 import { parseTargetForm } from "../../network/target-form";
 import { selectNetwork } from "../../redux/slices/device-slice";
@@ -57,7 +55,7 @@ export function TargetForm({
 
   function getErrorText(name) {
     if (errors[name] === "oversized") {
-      return t("text.oversized", { max: MAX_INPUT_LENGTH });
+      return getOversizedMessage(t);
     }
     if (errors[name] && hasSubmitted) {
       return t(`connect.errors.${name}.${errors[name]}`, {

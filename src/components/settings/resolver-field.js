@@ -3,18 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { MAX_INPUT_LENGTH } from "../../constants/limits";
 import { useServices } from "../../contexts/services-context";
 import { useSetting } from "../../hooks/use-setting";
+import { getOversizedMessage } from "../../lang/oversized-message";
 import { toastShown } from "../../redux/slices/toast-slice";
 import { parseResolverAddress } from "../../video/resolver-address";
 import { InlineMessage } from "../inline-message";
 import { UrlField } from "../text-field";
-
-const ERROR_KEYS = {
-  oversized: "text.oversized",
-  invalid: "settings.resolverInvalid",
-};
 
 /**
  * Saves when editing ends, not on each keystroke: the start of an address can
@@ -29,6 +24,10 @@ export function ResolverField() {
   const { url, error } = parseResolverAddress(text);
   const isTypingScheme =
     "https://".startsWith(text) || "http://".startsWith(text);
+  const errorText =
+    error === "oversized"
+      ? getOversizedMessage(t)
+      : t("settings.resolverInvalid");
 
   function saveIfValid() {
     if (!error) {
@@ -59,11 +58,7 @@ export function ResolverField() {
       <UrlField
         label={t("settings.resolver")}
         value={text}
-        error={
-          error &&
-          !isTypingScheme &&
-          t(ERROR_KEYS[error], { max: MAX_INPUT_LENGTH })
-        }
+        error={error && !isTypingScheme && errorText}
         onChangeText={setText}
         onBlur={saveIfValid}
       />

@@ -3,10 +3,8 @@ import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { parseMessageText } from "../../chatbox/text";
-import {
-  MAX_INPUT_LENGTH,
-  MAX_SAVED_STATUS_COUNT,
-} from "../../constants/limits";
+import { MAX_SAVED_STATUS_COUNT } from "../../constants/limits";
+import { getOversizedMessage } from "../../lang/oversized-message";
 import { getFieldText } from "../../redux/slices/field-text";
 import { selectSavedStatuses } from "../../redux/slices/saved-statuses-slice";
 import { saveStatus } from "../../redux/thunks/status-thunks";
@@ -26,7 +24,7 @@ export function SaveStatusCard() {
       return t("savedStatuses.noText");
     }
     if (error === "oversized") {
-      return t("text.oversized", { max: MAX_INPUT_LENGTH });
+      return getOversizedMessage(t);
     }
     if (savedStatuses.some((savedStatus) => savedStatus.text === text)) {
       return t("savedStatuses.alreadySaved");

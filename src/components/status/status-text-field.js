@@ -10,8 +10,9 @@ import {
   ELAPSED_PLACEHOLDER,
   TIME_PLACEHOLDER,
 } from "../../chatbox/status-text";
-import { isOversized, MAX_INPUT_LENGTH } from "../../constants/limits";
+import { isOversized } from "../../constants/limits";
 import { useClockSelector } from "../../hooks/use-clock-selector";
+import { getOversizedMessage } from "../../lang/oversized-message";
 import { selectStatusLength } from "../../redux/selectors/status-selectors";
 import { getFieldText } from "../../redux/slices/field-text";
 import { selectRotatedStatus } from "../../redux/slices/saved-statuses-slice";
@@ -49,9 +50,7 @@ export function StatusTextField() {
         label={t("status.text")}
         placeholder={t("status.placeholder")}
         value={fieldText}
-        error={
-          isFieldOversized && t("text.oversized", { max: MAX_INPUT_LENGTH })
-        }
+        error={isFieldOversized && getOversizedMessage(t)}
         counter={
           <CharacterCounter
             length={isFieldOversized ? fieldText.length : statusLength}

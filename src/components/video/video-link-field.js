@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
-import { isOversized, MAX_INPUT_LENGTH } from "../../constants/limits";
+import { isOversized } from "../../constants/limits";
+import { getOversizedMessage } from "../../lang/oversized-message";
 import { videoTextChanged } from "../../redux/slices/video-form-slice";
 import {
   pasteVideoLink,
@@ -21,7 +22,7 @@ export function VideoLinkField() {
   const { text, error, suggestedUrl } = useSelector((state) => state.videoForm);
   const isCleartextUrl = /^http:/i.test(extractVideoUrl(text).url ?? "");
   const errorText = isOversized(text)
-    ? t("text.oversized", { max: MAX_INPUT_LENGTH })
+    ? getOversizedMessage(t)
     : error && t(`video.errors.${error}`, { max: MAX_MESSAGE_LENGTH });
 
   return (

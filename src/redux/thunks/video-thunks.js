@@ -110,7 +110,7 @@ export function resolveAndSendLink({ id, originalUrl }, signal) {
     } else if (reply === null) {
       dispatch(videoLinkUpdated({ id, resolveState: "failed" }));
       dispatch(videoFeedbackChanged({ unresolvedUrl: originalUrl }));
-    } else if (reply.url === null) {
+    } else if (reply.reason === "tooLong") {
       dispatch(videoLinkUpdated({ id, resolveState: "none" }));
       dispatch(sendVideoUrl(originalUrl, "resolvedTooLong"));
     } else {
