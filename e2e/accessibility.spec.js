@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 import { test } from "./fixtures";
-import { tourScreens } from "./screen-tour";
+import { visitScreenStates } from "./screen-states";
 
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
@@ -20,7 +20,7 @@ for (const colorScheme of ["dark", "light"]) {
   }) => {
     await page.emulateMedia({ colorScheme });
 
-    await tourScreens(
+    await visitScreenStates(
       page,
       { language: "en", port: listener.port },
       async (stateName) => {

@@ -1,7 +1,7 @@
 // `npm run screenshots` writes a picture of every screen state to screenshots/.
 
 import { test } from "./fixtures";
-import { tourScreens } from "./screen-tour";
+import { visitScreenStates } from "./screen-states";
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -22,7 +22,7 @@ for (const language of ["en", "de", "ja"]) {
         });
 
         test("writes screenshots", async ({ page, listener }) => {
-          await tourScreens(
+          await visitScreenStates(
             page,
             { language, port: listener.port },
             async (stateName) => {

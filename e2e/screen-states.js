@@ -17,7 +17,12 @@ function createDriver(page, language) {
   };
 }
 
-async function tourFirstRun(page, { press, fill, waitForText }, port, visit) {
+async function visitFirstRunStates(
+  page,
+  { press, fill, waitForText },
+  port,
+  visit,
+) {
   await page.goto("/");
   await waitForText("connect.title");
   await visit("connect-empty");
@@ -51,7 +56,7 @@ async function seedStorage(page, port) {
   }, entries);
 }
 
-async function tourChat(page, { press, fill, waitForText }, visit) {
+async function visitChatStates(page, { press, fill, waitForText }, visit) {
   await waitForText("history.title");
   await visit("chat");
   await press("dictation.start");
@@ -72,7 +77,7 @@ async function tourChat(page, { press, fill, waitForText }, visit) {
   await visit("phrases");
 }
 
-async function tourStatus(page, { press }, visit) {
+async function visitStatusStates(page, { press }, visit) {
   await press("tabs.status", "tab");
   await press("status.start");
   await visit("status");
@@ -89,7 +94,7 @@ async function tourStatus(page, { press }, visit) {
   await visit("dim");
 }
 
-async function tourVideo(page, { press, fill, waitForText }, visit) {
+async function visitVideoStates(page, { press, fill, waitForText }, visit) {
   await press("tabs.video", "tab");
   await fill(
     "video.link",
@@ -111,7 +116,7 @@ async function tourVideo(page, { press, fill, waitForText }, visit) {
   await visit("video-failed");
 }
 
-async function tourSettings(page, { press, fill }, visit) {
+async function visitSettingsStates(page, { press, fill }, visit) {
   await press("settings.title");
   await visit("settings");
   await press("settings.liveTyping", "switch");
@@ -131,7 +136,7 @@ async function tourSettings(page, { press, fill }, visit) {
   await visit("chat-live-typing");
 }
 
-async function tourDevices(page, { press, fill }, visit) {
+async function visitDeviceStates(page, { press, fill }, visit) {
   await press("instructions.title");
   await visit("instructions");
   await press("common.back");
@@ -146,7 +151,7 @@ async function tourDevices(page, { press, fill }, visit) {
   await visit("edit-device");
 }
 
-async function tourStorageFailure(page, { press, waitForText }, visit) {
+async function visitStorageFailureStates(page, { press, waitForText }, visit) {
   await page.addInitScript(() => {
     Storage.prototype.getItem = (key) => {
       throw new Error(`Simulated failure to read ${key}`);
@@ -161,19 +166,19 @@ async function tourStorageFailure(page, { press, waitForText }, visit) {
 }
 
 /** Opens every screen in its main states, and awaits `visit(stateName)` in each. */
-export async function tourScreens(page, { language, port }, visit) {
+export async function visitScreenStates(page, { language, port }, visit) {
   const driver = createDriver(page, language);
-  await tourFirstRun(page, driver, port, visit);
+  await visitFirstRunStates(page, driver, port, visit);
   await seedStorage(page, port);
-  for (const tourSection of [
-    tourChat,
-    tourStatus,
-    tourVideo,
-    tourSettings,
-    tourDevices,
-    tourStorageFailure,
+  for (const visitSectionStates of [
+    visitChatStates,
+    visitStatusStates,
+    visitVideoStates,
+    visitSettingsStates,
+    visitDeviceStates,
+    visitStorageFailureStates,
   ]) {
     await page.goto("/");
-    await tourSection(page, driver, visit);
+    await visitSectionStates(page, driver, visit);
   }
 }
