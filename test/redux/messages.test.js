@@ -7,6 +7,7 @@ import {
   sendChatMessage,
 } from "../../src/redux/thunks/message-thunks";
 import { connectToTarget } from "../../src/redux/thunks/target-thunks";
+import { sendVideoUrl } from "../../src/redux/thunks/video-thunks";
 import {
   createMessageRecord,
   getTimestampMinutesAgo,
@@ -58,6 +59,25 @@ it("adds no history row for Clear chatbox", async () => {
   await app.dispatch(clearChatbox());
 
   expect(app.getHistory()).toEqual([]);
+});
+
+describe("a video link", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchStore({ stored: TIMER_ON });
+    await app.dispatch(sendVideoUrl("https://video.example/a"));
+  });
+
+  it("gets no timer line", () => {
+    expect(app.listener.getTexts()).toEqual(["https://video.example/a"]);
+  });
+
+  it("adds a video row to the history", () => {
+    expect(app.getState().messages.items).toMatchObject([
+      { source: "video", result: "sent" },
+    ]);
+  });
 });
 
 describe("a queued message", () => {

@@ -64,6 +64,14 @@ describe("under default settings", () => {
     },
   );
 
+  it("keeps the keyboard open on the return key", () => {
+    expect(getField("Message")).toHaveProp("submitBehavior", "submit");
+  });
+
+  it("sets no maxLength, which would break IME composition", () => {
+    expect(getField("Message")).not.toHaveProp("maxLength");
+  });
+
   it("warns about more than nine lines without disabling Send", async () => {
     await fillField("Message", "あ".repeat(136));
 
