@@ -23,6 +23,11 @@ export function createStandInServices(conditions) {
     network: createNetworkStandIn(conditions.wifiOff),
     appState: createAppStateStandIn(conditions.background),
     speech: createSpeechStandIn(conditions.microphoneDenied),
+    clock: {
+      setTimeout: (callback, delayMs) =>
+        setTimeout(callback, Math.ceil(delayMs)),
+      clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+    },
     storage: AsyncStorage,
     fetch: fetchThroughRelay,
     // A denied paste gives an empty string, as on iOS.

@@ -4,7 +4,13 @@ import { createAction } from "@reduxjs/toolkit";
 
 /** Adds the current time to the payload as `now`, so that reducers stay pure. */
 export function addTimestamp(payload) {
-  return { payload: { ...payload, now: new Date().toISOString() } };
+  return {
+    payload: {
+      ...payload,
+      now: new Date().toISOString(),
+      nowMs: performance.now(),
+    },
+  };
 }
 
 /** Payload: `{ network, locale, isForeground, now }`. */

@@ -1,9 +1,10 @@
 import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { persistStore } from "redux-persist";
 
-import { createChatboxControllers } from "./chatbox-controllers";
+import { createTypingIndicator } from "../chatbox/typing-indicator";
+import { createOscSender } from "../osc/send-osc";
 import { addBroadcastListeners } from "./listeners/broadcast-listeners";
-import { addChatListeners } from "./listeners/chat-listeners";
+import { addChatboxListeners } from "./listeners/chatbox-listeners";
 import { addConnectionListeners } from "./listeners/connection-listeners";
 import { addPersistenceListeners } from "./listeners/persistence-listeners";
 import { addSettingsListeners } from "./listeners/settings-listeners";
@@ -12,6 +13,7 @@ import { persistSlice } from "./persistence/persist-slice";
 import { SLICE_SCHEMAS } from "./persistence/slice-schemas";
 import { SLICES } from "./slices";
 import { storageWriteFailed } from "./slices/storage-problem-slice";
+import { sendTypingState } from "./thunks/packet-thunks";
 
 /**
  * `storedState` comes from `readStoredState`. With null, the store starts from
@@ -23,7 +25,10 @@ export function createStore(services, storedState) {
   const extra = {
     services,
     isPersistent,
-    ...createChatboxControllers(services.udp, dispatch),
+    sendOsc: createOscSender(services.udp),
+    typingIndicator: createTypingIndicator((isTyping) =>
+      dispatch(sendTypingState(isTyping)),
+    ),
   };
 
   function createSliceReducer(slice) {
@@ -50,8 +55,8 @@ export function createStore(services, storedState) {
   });
 
   addConnectionListeners(listeners);
-  addChatListeners(listeners);
   addBroadcastListeners(listeners);
+  addChatboxListeners(listeners);
   addVideoListeners(listeners);
   addSettingsListeners(listeners);
   addPersistenceListeners(listeners, persistStore(store));

@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import { createAppStateService } from "./app-state";
 import { createBrightnessService } from "./brightness";
 import { createClipboardService } from "./clipboard";
+import { createClockService } from "./clock";
 import { createForegroundService } from "./foreground-service";
 import { createHapticsService } from "./haptics";
 import { createKeepAwakeService } from "./keep-awake";
@@ -23,6 +24,7 @@ export function createDeviceServices() {
     appState,
     brightness: createBrightnessService(),
     clipboard: createClipboardService(),
+    clock: createClockService(),
     fetch,
     foregroundService: createForegroundService(appState),
     haptics: createHapticsService(),

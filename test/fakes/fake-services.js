@@ -58,6 +58,10 @@ export function createFakeServices({
   return {
     udp,
     storage,
+    clock: {
+      setTimeout: (callback, delayMs) => setTimeout(callback, delayMs),
+      clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+    },
     network: {
       getState: async () => network.getValue(),
       subscribe: network.subscribe,

@@ -23,6 +23,7 @@ it("has an adapter for each device capability", () => {
     "appState",
     "brightness",
     "clipboard",
+    "clock",
     "fetch",
     "foregroundService",
     "haptics",

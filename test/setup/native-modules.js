@@ -19,3 +19,11 @@ NativeModules.RNBackgroundActions = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 };
+
+NativeModules.RNBackgroundTimer = {
+  start: jest.fn(),
+  stop: jest.fn(),
+  setTimeout: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};

@@ -8,18 +8,17 @@ import { TextButton } from "../text-button";
 export function ChunkProgress() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { messageIds, currentIndex } = useSelector(
-    (state) => state.chunkedSend,
-  );
-  if (messageIds.length === 0) {
+  const chunkCount = useSelector((state) => state.chatbox.chunkCount);
+  const unsentCount = useSelector((state) => state.chatbox.unsentChunks.length);
+  if (unsentCount === 0) {
     return null;
   }
   return (
     <Banner
       tone="accent"
       text={t("chat.chunkProgress", {
-        current: currentIndex + 1,
-        total: messageIds.length,
+        current: chunkCount - unsentCount,
+        total: chunkCount,
       })}
     >
       <TextButton

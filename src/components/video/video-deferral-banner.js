@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { VIDEO_LINK_DEFERRAL_SEC } from "../../constants/limits";
 import { selectIsForeverOn } from "../../redux/slices/status-slice";
-import { endVideoDeferral } from "../../redux/thunks/video-thunks";
+import { linkHoldEnded } from "../../redux/slices/chatbox-slice";
 import { Banner } from "../banner";
 import { TextButton } from "../text-button";
 
@@ -12,7 +12,8 @@ export function VideoDeferralBanner() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isDeferring = useSelector(
-    (state) => state.videoForm.isRefreshDeferred && selectIsForeverOn(state),
+    (state) =>
+      state.chatbox.linkHoldUntilMs !== null && selectIsForeverOn(state),
   );
   if (!isDeferring) {
     return null;
@@ -25,7 +26,7 @@ export function VideoDeferralBanner() {
     >
       <TextButton
         label={t("video.resumeNow")}
-        onPress={() => dispatch(endVideoDeferral())}
+        onPress={() => dispatch(linkHoldEnded())}
       />
     </Banner>
   );

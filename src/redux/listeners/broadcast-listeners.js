@@ -12,11 +12,6 @@ import {
 import { toastShown } from "../slices/toast-slice";
 import { watchSelector } from "./listener-patterns";
 
-function selectActiveIntervalSec(state) {
-  const isBroadcasting = selectExpectedBroadcastState(state) === "broadcasting";
-  return isBroadcasting ? state.status.intervalSec : null;
-}
-
 function selectNeedsForegroundService(state) {
   // The service can start only in the foreground, and Android can launch the
   // app in the background.
@@ -62,18 +57,6 @@ export function addBroadcastListeners(listeners) {
     selectExpectedBroadcastState,
     (broadcastState, { dispatch }) => {
       dispatch(broadcastStateChanged(broadcastState));
-    },
-  );
-
-  watchSelector(
-    listeners,
-    selectActiveIntervalSec,
-    (intervalSec, { extra }) => {
-      if (intervalSec === null) {
-        extra.broadcastScheduler.stop();
-      } else {
-        extra.broadcastScheduler.start(intervalSec * 1000);
-      }
     },
   );
 

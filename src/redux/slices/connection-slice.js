@@ -1,7 +1,10 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { ConnectionStatus, SendKind } from "../../constants/states";
+import { inputFailed } from "./chatbox-slice";
+
 const initialState = {
-  status: "disconnected",
+  status: ConnectionStatus.DISCONNECTED,
   lastError: null,
   isProbeError: false,
   isRefreshFailing: false,
@@ -14,18 +17,20 @@ export const connectionSlice = createSlice({
     connectionReset: () => initialState,
     sendSucceeded(state) {
       // Assigning in place keeps the state's identity when nothing changes.
-      Object.assign(state, { ...initialState, status: "ready" });
+      Object.assign(state, { ...initialState, status: ConnectionStatus.READY });
     },
     sendFailed(state, { payload: { errorMessage, isProbeError } }) {
-      state.status = "error";
+      state.status = ConnectionStatus.ERROR;
       state.lastError = errorMessage;
       state.isProbeError = isProbeError;
     },
-    refreshFailed(state) {
-      state.isRefreshFailing = true;
-    },
+  },
+  extraReducers(builder) {
+    builder.addCase(inputFailed, (state, { payload: { send } }) => {
+      state.isRefreshFailing ||= send.kind === SendKind.STATUS_REFRESH;
+    });
   },
 });
 
-export const { connectionReset, sendSucceeded, sendFailed, refreshFailed } =
+export const { connectionReset, sendSucceeded, sendFailed } =
   connectionSlice.actions;

@@ -1,4 +1,4 @@
-import { chunkedSendSlice } from "./chunked-send-slice";
+import { chatboxSlice } from "./chatbox-slice";
 import { connectionSlice } from "./connection-slice";
 import { deviceSlice } from "./device-slice";
 import { draftSlice } from "./draft-slice";
@@ -14,7 +14,7 @@ import { videoFormSlice } from "./video-form-slice";
 import { videoLinksSlice } from "./video-links-slice";
 
 export const SLICES = [
-  chunkedSendSlice,
+  chatboxSlice,
   connectionSlice,
   deviceSlice,
   draftSlice,

@@ -1,8 +1,9 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
 import { MIN_ROTATION_DISPLAY_SEC } from "../../constants/limits";
+import { SendKind } from "../../constants/states";
+import { entriesQueued, inputSent, sendStarted } from "./chatbox-slice";
 import { removeItem, restoreItem, updateItem } from "./list-reducers";
-import { messagesAdded } from "./messages-slice";
 import { broadcastStateChanged } from "./status-slice";
 
 export const savedStatusesSlice = createSlice({
@@ -26,23 +27,29 @@ export const savedStatusesSlice = createSlice({
       state.rotationIndex = 0;
       state.displayedSince = null;
     },
-    refreshBegan(state, { payload: monotonicNow }) {
-      const displayedMs = monotonicNow - (state.displayedSince ?? monotonicNow);
-      if (displayedMs >= MIN_ROTATION_DISPLAY_SEC * 1000) {
+  },
+  extraReducers(builder) {
+    builder.addCase(sendStarted, (state, { payload: { send, nowMs } }) => {
+      const displayedMs = nowMs - (state.displayedSince ?? nowMs);
+      if (
+        send.kind === SendKind.STATUS_REFRESH &&
+        displayedMs >= MIN_ROTATION_DISPLAY_SEC * 1000
+      ) {
         state.rotationIndex += 1;
         state.displayedSince = null;
       }
-    },
-    statusDisplayed(state, { payload: monotonicNow }) {
-      if (state.isRotationOn) {
-        state.displayedSince ??= monotonicNow;
+    });
+    builder.addCase(inputSent, (state, { payload: { send, startedAtMs } }) => {
+      const isStatus =
+        send.kind === SendKind.STATUS_START ||
+        send.kind === SendKind.STATUS_REFRESH;
+      if (isStatus && state.isRotationOn) {
+        state.displayedSince ??= startedAtMs;
       }
-    },
-  },
-  extraReducers(builder) {
+    });
     // A status that a message, a pause or Stop interrupted gets its full time again.
     builder.addMatcher(
-      isAnyOf(messagesAdded, broadcastStateChanged),
+      isAnyOf(entriesQueued, broadcastStateChanged),
       (state) => {
         state.displayedSince = null;
       },
@@ -56,8 +63,6 @@ export const {
   savedStatusRemoved,
   savedStatusRestored,
   rotationSwitched,
-  refreshBegan,
-  statusDisplayed,
 } = savedStatusesSlice.actions;
 
 export const selectSavedStatuses = (state) => state.savedStatuses.items;

@@ -19,7 +19,7 @@ export const resolveCanceled = createAction("videoForm/resolveCanceled");
 
 export const videoFormSlice = createSlice({
   name: "videoForm",
-  initialState: { text: "", isRefreshDeferred: false, ...CLEARED_FEEDBACK },
+  initialState: { text: "", ...CLEARED_FEEDBACK },
   reducers: {
     videoTextChanged: (state, { payload: text }) => ({
       ...state,
@@ -32,18 +32,8 @@ export const videoFormSlice = createSlice({
       ...CLEARED_FEEDBACK,
       ...feedback,
     }),
-    videoDeferralStarted(state) {
-      state.isRefreshDeferred = true;
-    },
-    videoDeferralEnded(state) {
-      state.isRefreshDeferred = false;
-    },
   },
 });
 
-export const {
-  videoTextChanged,
-  videoFeedbackChanged,
-  videoDeferralStarted,
-  videoDeferralEnded,
-} = videoFormSlice.actions;
+export const { videoTextChanged, videoFeedbackChanged } =
+  videoFormSlice.actions;

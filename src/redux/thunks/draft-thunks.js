@@ -1,11 +1,10 @@
-import { DeferralReason } from "../../chatbox/broadcast-scheduler";
 import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
 import {
   parseMessageText,
   prepareText,
   truncateStart,
 } from "../../chatbox/text";
-import { getDisplayDurationMs } from "../../chatbox/text-layout";
+import { liveTextCanceled, liveTextChanged } from "../slices/chatbox-slice";
 import {
   draftCleared,
   draftReplaced,
@@ -17,19 +16,11 @@ import { toastShown } from "../slices/toast-slice";
 import { sendChatMessage, sendChunks } from "./message-thunks";
 
 export function typeDraft(text) {
-  return (
-    dispatch,
-    getState,
-    { typingIndicator, liveTyping, broadcastScheduler },
-  ) => {
+  return (dispatch, getState, { typingIndicator }) => {
     dispatch(draftTyped(text));
     if (selectIsDraftLive(getState())) {
       const liveText = truncateStart(prepareText(text), MAX_MESSAGE_LENGTH);
-      broadcastScheduler.deferRefresh(
-        getDisplayDurationMs(liveText),
-        DeferralReason.LIVE_TYPING,
-      );
-      liveTyping.updateText(liveText);
+      dispatch(liveTextChanged({ text: liveText, nowMs: performance.now() }));
     }
     if (text === "") {
       typingIndicator.hideIfShown();
@@ -40,8 +31,8 @@ export function typeDraft(text) {
 }
 
 function clearSentDraft() {
-  return (dispatch, _getState, { services, typingIndicator, liveTyping }) => {
-    liveTyping.cancelUpdate();
+  return (dispatch, _getState, { services, typingIndicator }) => {
+    dispatch(liveTextCanceled());
     typingIndicator.hide();
     services.haptics.playSendFeedback();
     dispatch(draftCleared());

@@ -2,6 +2,7 @@ import {
   CHATBOX_INPUT_ADDRESS,
   CHATBOX_TYPING_ADDRESS,
 } from "../../chatbox/protocol";
+import { MessageResult } from "../../constants/states";
 import { sendFailed, sendSucceeded } from "../slices/connection-slice";
 import { selectIsWifiOn } from "../slices/device-slice";
 import {
@@ -37,10 +38,10 @@ function sendTrackedPacket(oscAddress, args) {
       reportIfTargetIsActive(
         sendFailed({ errorMessage: error.message, isProbeError }),
       );
-      return "failed";
+      return MessageResult.FAILED;
     }
     reportIfTargetIsActive(sendSucceeded());
-    return "sent";
+    return MessageResult.SENT;
   };
 }
 

@@ -1,7 +1,6 @@
 import { nanoid } from "@reduxjs/toolkit";
 
 import { resolveVideoUrl } from "../../api/resolve-video-url";
-import { DeferralReason } from "../../chatbox/broadcast-scheduler";
 import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
 import { extractVideoUrl } from "../../video/extract-video-url";
 import { normalizeVideoUrl } from "../../video/normalize-video-url";
@@ -10,7 +9,6 @@ import { toastShown } from "../slices/toast-slice";
 import {
   resolveCanceled,
   resolveRequested,
-  videoDeferralEnded,
   videoFeedbackChanged,
   videoTextChanged,
 } from "../slices/video-form-slice";
@@ -141,12 +139,5 @@ export function pasteVideoLink() {
     } else {
       dispatch(fillVideoForm(text));
     }
-  };
-}
-
-export function endVideoDeferral() {
-  return (dispatch, _getState, { broadcastScheduler }) => {
-    dispatch(videoDeferralEnded());
-    broadcastScheduler.cancelDeferral(DeferralReason.VIDEO_LINK);
   };
 }
