@@ -1,51 +1,64 @@
 import { MAX_CHUNK_COUNT } from "../constants/limits";
 import { MAX_LINE_COUNT, MAX_MESSAGE_LENGTH } from "./protocol";
-import { getDisplayDurationMs, layOutGraphemes } from "./text-layout";
+import { getGraphemeEndIndexes } from "./text";
+import { fitsInChatbox } from "./text-layout";
 
-const MIN_CHUNK_DISPLAY_MS = 3000;
+const MIN_CHUNK_LENGTH = 40;
+const LONGEST_MARKER = formatChunkMarker(MAX_CHUNK_COUNT, MAX_CHUNK_COUNT);
+const MAX_CHUNK_LENGTH = MAX_MESSAGE_LENGTH - LONGEST_MARKER.length;
 
 // A boundary is the end of a match. Latin punctuation needs whitespace after
-// it, so that "3.5" and "example.com" stay whole.
+// it, so that "3.5" and "example.com" are not split.
 const SENTENCE_END_PATTERN =
-  /[.!?…]["'”’»)]*(?=\s)|[。！？]+[」』）”]*|(?=\n)/g;
+  /[.!?…؟]["'”’»)]*(?=\s)|[。！？]+[」』）”]*|(?=\n)/g;
 const WORD_END_PATTERN = /(?=\s)|[、，；。！？]+[」』）”]*/g;
 
-/** Returns the end index of every prefix of `text` that fits in the chatbox. */
-function getFittingEndIndexes(text) {
-  const endIndexes = [];
-  for (const { endIndex, lineNumber } of layOutGraphemes(text)) {
-    if (endIndex > MAX_MESSAGE_LENGTH || lineNumber > MAX_LINE_COUNT) {
-      break;
-    }
-    endIndexes.push(endIndex);
-  }
-  return endIndexes;
+export function formatChunkMarker(chunkNumber, chunkCount) {
+  return ` (${chunkNumber}/${chunkCount})`;
 }
 
-/** Returns 0 when the first grapheme alone exceeds MAX_MESSAGE_LENGTH. */
-function getFirstChunkLength(text, boundaryPatterns) {
-  const endIndexes = getFittingEndIndexes(text);
-  const maxLength = endIndexes.at(-1) ?? 0;
-  if (maxLength === text.length) {
-    return maxLength;
+/** Returns 0 when the first grapheme alone does not fit. */
+function getFirstChunkLength(text, boundaryPatterns, minRemainderLength) {
+  const fitsInChunk = (length) =>
+    fitsInChatbox(text.slice(0, length).trimEnd() + LONGEST_MARKER);
+  if (text.length <= MAX_CHUNK_LENGTH && fitsInChunk(text.length)) {
+    return text.length;
   }
+
+  const maxLength = Math.min(
+    MAX_CHUNK_LENGTH,
+    // One more for the space at the boundary, which belongs to neither chunk.
+    Math.max(text.length - minRemainderLength - 1, MIN_CHUNK_LENGTH),
+    text.split("\n", MAX_LINE_COUNT).join("\n").length,
+  );
+  const endIndexes = getGraphemeEndIndexes(text, maxLength);
   const textWithLookahead = text.slice(0, maxLength + 1);
   for (const pattern of boundaryPatterns) {
     const boundaryIndex = [...textWithLookahead.matchAll(pattern)]
       .map((match) => match.index + match[0].length)
-      .findLast((index) => endIndexes.includes(index));
+      .findLast(
+        (index) =>
+          index >= MIN_CHUNK_LENGTH &&
+          endIndexes.includes(index) &&
+          fitsInChunk(index),
+      );
     if (boundaryIndex !== undefined) {
       return boundaryIndex;
     }
   }
-  return maxLength;
+  return endIndexes.findLast(fitsInChunk) ?? 0;
 }
 
 function splitAtBoundaries(text, boundaryPatterns) {
   const chunks = [];
   let remainder = text;
-  while (chunks.length < MAX_CHUNK_COUNT) {
-    const chunkLength = getFirstChunkLength(remainder, boundaryPatterns);
+  while (remainder !== "" && chunks.length < MAX_CHUNK_COUNT) {
+    const isLastChunk = chunks.length === MAX_CHUNK_COUNT - 1;
+    const chunkLength = getFirstChunkLength(
+      remainder,
+      boundaryPatterns,
+      isLastChunk ? 0 : MIN_CHUNK_LENGTH,
+    );
     if (chunkLength === 0) {
       break;
     }
@@ -56,21 +69,21 @@ function splitAtBoundaries(text, boundaryPatterns) {
 }
 
 /**
- * Splits prepared text into at most MAX_CHUNK_COUNT chatbox messages.
- * `excessLength` is the length of the text that did not fit.
+ * Splits prepared text into at most MAX_CHUNK_COUNT chunks that each fit with a
+ * marker. `excessLength` is the length of the text that did not fit.
  */
 export function splitIntoChunks(text) {
-  const sentenceSplit = splitAtBoundaries(text, [
-    SENTENCE_END_PATTERN,
-    WORD_END_PATTERN,
-  ]);
-  if (sentenceSplit.excessLength === 0) {
-    return sentenceSplit;
+  if (text.length <= MAX_CHUNK_COUNT * MAX_MESSAGE_LENGTH) {
+    // Finer boundaries fill each chunk further.
+    for (const patterns of [
+      [SENTENCE_END_PATTERN, WORD_END_PATTERN],
+      [WORD_END_PATTERN],
+    ]) {
+      const split = splitAtBoundaries(text, patterns);
+      if (split.excessLength === 0) {
+        return split;
+      }
+    }
   }
-  // Word boundaries fill each chunk further, so the text may still fit.
-  return splitAtBoundaries(text, [WORD_END_PATTERN]);
-}
-
-export function getChunkDisplayDurationMs(chunk) {
-  return Math.max(getDisplayDurationMs(chunk), MIN_CHUNK_DISPLAY_MS);
+  return splitAtBoundaries(text, []);
 }

@@ -1,5 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from "./protocol";
 import { truncateEnd } from "./text";
+import { fitsInChatbox } from "./text-layout";
 
 export const TIME_PLACEHOLDER = "{time}";
 export const ELAPSED_PLACEHOLDER = "{elapsed}";
@@ -44,5 +45,5 @@ export function composeStatusText(text, timerLine) {
 /** A chat message always keeps its text, and the timer line is omitted to fit. */
 export function composeChatText(text, timerLine) {
   const joinedText = joinTimerLine(text, timerLine);
-  return joinedText.length <= MAX_MESSAGE_LENGTH ? joinedText : text;
+  return fitsInChatbox(joinedText) ? joinedText : text;
 }

@@ -1,55 +1,41 @@
 import { eastAsianWidth } from "get-east-asian-width";
-import { graphemeSegments } from "unicode-segmenter/grapheme";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import {
-  MAX_LINE_COUNT,
-  NARROW_CHARACTERS_PER_LINE,
-  WIDE_CHARACTERS_PER_LINE,
-} from "./protocol";
+import { MAX_LINE_COUNT, MAX_MESSAGE_LENGTH } from "./protocol";
+import { convertToVisualOrder } from "./right-to-left";
+import { wrapLines } from "./wrap-lines";
 
-// In units that make the width of both kinds of character an integer.
-const LINE_WIDTH = NARROW_CHARACTERS_PER_LINE * WIDE_CHARACTERS_PER_LINE;
-const NARROW_METRICS = {
-  width: LINE_WIDTH / NARROW_CHARACTERS_PER_LINE,
-  displayMs: 100,
-};
-const WIDE_METRICS = {
-  width: LINE_WIDTH / WIDE_CHARACTERS_PER_LINE,
-  displayMs: 200,
-};
+const DISPLAY_MS_PER_NARROW_CHARACTER = 100;
+const MIN_DISPLAY_DURATION_MS = 3000;
 const MAX_DISPLAY_DURATION_MS = 20_000;
 
-function getMetrics(grapheme) {
-  const isWide = eastAsianWidth(grapheme.codePointAt(0)) === 2;
-  return isWide ? WIDE_METRICS : NARROW_METRICS;
+/** Joins the parts that are not empty, one on each line. */
+export function joinLines(parts) {
+  return parts.filter(Boolean).join("\n");
 }
 
-/** Yields each grapheme's end index and its estimated line number in the game. */
-export function* layOutGraphemes(text) {
-  let lineNumber = 1;
-  let usedWidth = 0;
-  for (const { segment, index } of graphemeSegments(text)) {
-    const width = segment === "\n" ? 0 : getMetrics(segment).width;
-    if (segment === "\n" || usedWidth + width > LINE_WIDTH) {
-      lineNumber += 1;
-      usedWidth = 0;
-    }
-    usedWidth += width;
-    yield { endIndex: index + segment.length, lineNumber };
-  }
+/** Differs from `text.length` only for right-to-left text. */
+export function getPacketLength(text) {
+  return convertToVisualOrder(text).length;
 }
 
 export function exceedsLineLimit(text) {
-  return [...layOutGraphemes(text)].some(
-    ({ lineNumber }) => lineNumber > MAX_LINE_COUNT,
-  );
+  return wrapLines(text).length > MAX_LINE_COUNT;
+}
+
+export function fitsInChatbox(text) {
+  return getPacketLength(text) <= MAX_MESSAGE_LENGTH && !exceedsLineLimit(text);
 }
 
 /** Returns how long `text` must stay in the chatbox for players to read it. */
 export function getDisplayDurationMs(text) {
   let durationMs = 0;
-  for (const { segment } of graphemeSegments(text)) {
-    durationMs += getMetrics(segment).displayMs;
+  for (const grapheme of splitGraphemes(text)) {
+    durationMs +=
+      eastAsianWidth(grapheme.codePointAt(0)) * DISPLAY_MS_PER_NARROW_CHARACTER;
   }
-  return Math.min(durationMs, MAX_DISPLAY_DURATION_MS);
+  return Math.min(
+    Math.max(durationMs, MIN_DISPLAY_DURATION_MS),
+    MAX_DISPLAY_DURATION_MS,
+  );
 }

@@ -6,7 +6,7 @@ export const MAX_MESSAGE_COUNT = 50;
 export const MAX_VIDEO_LINK_COUNT = 20;
 export const MAX_PHRASE_COUNT = 30;
 export const MAX_SAVED_STATUS_COUNT = 20;
-export const MAX_CHUNK_COUNT = 5;
+export const MAX_CHUNK_COUNT = 10;
 
 export const MIN_INTERVAL_SEC = 3;
 export const MAX_INTERVAL_SEC = 30;

@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 
 import { splitIntoChunks } from "../../src/chatbox/chunks";
 import { prepareText } from "../../src/chatbox/text";
-import { exceedsLineLimit } from "../../src/chatbox/text-layout";
+import { fitsInChatbox } from "../../src/chatbox/text-layout";
 import {
   createMixedTextArbitrary,
   getGraphemeBoundaries,
@@ -28,26 +28,48 @@ it.each([
     `${"あ".repeat(100)}。${"い".repeat(60)}`,
     [`${"あ".repeat(100)}。`, "い".repeat(60)],
   ],
-  ["a grapheme boundary", "🇯🇵".repeat(37), ["🇯🇵".repeat(36), "🇯🇵"]],
+  ["a grapheme boundary", "🇯🇵".repeat(50), ["🇯🇵".repeat(34), "🇯🇵".repeat(16)]],
   [
-    "the end of the ninth line",
-    "あ".repeat(150),
-    ["あ".repeat(135), "あ".repeat(15)],
+    "the marker on the ninth line",
+    "あ".repeat(200),
+    ["あ".repeat(132), "あ".repeat(68)],
+  ],
+  [
+    "the ninth short line",
+    `${"a\n".repeat(9)}${WORD}`,
+    ["a\n".repeat(9).trim(), WORD],
   ],
 ])("splits at %s", (_title, text, expectedChunks) => {
   expect(splitIntoChunks(text).chunks).toEqual(expectedChunks);
 });
 
-it("uses word boundaries when sentences would need more than five chunks", () => {
+it("makes no chunk under 40 units of text that starts with an abbreviation", () => {
+  const text = `Dr. Smith told me${" word".repeat(26)}`;
+
+  expect(splitIntoChunks(text).chunks.map(({ length }) => length)).toEqual([
+    102, 44,
+  ]);
+});
+
+it.each([30, 37, 45, 50])(
+  "fits 600 units of Japanese in sentences of %i",
+  (length) => {
+    const text = `${"あ".repeat(length - 1)}。`.repeat(20).slice(0, 600);
+
+    expect(splitIntoChunks(text).excessLength).toBe(0);
+  },
+);
+
+it("uses word boundaries when sentences would need more than ten chunks", () => {
   const sentence = `${"word ".repeat(15)}end.`;
 
-  expect(splitIntoChunks(Array(6).fill(sentence).join(" ")).excessLength).toBe(
+  expect(splitIntoChunks(Array(11).fill(sentence).join(" ")).excessLength).toBe(
     0,
   );
 });
 
-it("reports the length that exceeds five chunks", () => {
-  expect(splitIntoChunks("x".repeat(750)).excessLength).toBe(30);
+it("reports the length that exceeds ten chunks", () => {
+  expect(splitIntoChunks("x".repeat(1390)).excessLength).toBe(30);
 });
 
 it("reports a grapheme longer than a message as excess", () => {
@@ -83,8 +105,7 @@ describe("for any text", () => {
     assertForAllSplits((chunks) => {
       expect(
         chunks.filter(
-          (chunk) =>
-            chunk === "" || chunk.length > 144 || exceedsLineLimit(chunk),
+          (chunk) => chunk === "" || !fitsInChatbox(`${chunk} (10/10)`),
         ),
       ).toEqual([]);
     });

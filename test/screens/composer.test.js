@@ -86,17 +86,17 @@ describe("under default settings", () => {
     expect(getField("Message")).toHaveDisplayValue("x".repeat(2001));
   });
 
-  it("says how much to cut when five parts are not enough", async () => {
-    await fillField("Message", "x".repeat(750));
+  it("says how much to cut when ten parts are not enough", async () => {
+    await fillField("Message", "x".repeat(1390));
 
     expect(screen.getByRole("alert")).toHaveTextContent(
-      "Too long even for 5 parts. Characters to cut: 30.",
+      "Too long even for 10 parts. Characters to cut: 30.",
     );
   });
 
   describe("after Send in parts", () => {
     beforeEach(async () => {
-      await fillField("Message", `${"x".repeat(140)}. The end.`);
+      await fillField("Message", `${"x".repeat(120)}. ${"y".repeat(40)}`);
       await pressButton("Send in parts");
     });
 
@@ -107,7 +107,7 @@ describe("under default settings", () => {
     it("keeps the unsent part in the history on Cancel", async () => {
       await pressButton("Cancel");
 
-      expect(getButton("The end., 21:42, Failed")).toBeOnTheScreen();
+      expect(getButton(/^y+, 21:42, Failed/)).toBeOnTheScreen();
     });
   });
 

@@ -1,6 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { getChunkDisplayDurationMs } from "../../chatbox/chunks";
 import { MIN_SEND_INTERVAL_MS } from "../../chatbox/protocol";
 import { getDisplayDurationMs } from "../../chatbox/text-layout";
 import { VIDEO_LINK_DEFERRAL_SEC } from "../../constants/limits";
@@ -9,7 +8,7 @@ import { broadcastStarted, broadcastStateChanged } from "./status-slice";
 
 function getHoldDurationMs({ kind, text }) {
   if (kind === SendKind.CHUNK) {
-    return getChunkDisplayDurationMs(text);
+    return getDisplayDurationMs(text);
   }
   return kind === SendKind.MESSAGE ? getDisplayDurationMs(text) : 0;
 }

@@ -2,6 +2,7 @@ import {
   CHATBOX_INPUT_ADDRESS,
   CHATBOX_TYPING_ADDRESS,
 } from "../../chatbox/protocol";
+import { convertToVisualOrder } from "../../chatbox/right-to-left";
 import { MessageResult } from "../../constants/states";
 import { sendFailed, sendSucceeded } from "../slices/connection-slice";
 import { selectIsWifiOn } from "../slices/device-slice";
@@ -48,7 +49,7 @@ function sendTrackedPacket(oscAddress, args) {
 /** Called only by the send queue. */
 export function sendChatboxInput({ text, sendImmediately, notify }) {
   return sendTrackedPacket(CHATBOX_INPUT_ADDRESS, [
-    text,
+    sendImmediately ? convertToVisualOrder(text) : text,
     sendImmediately,
     notify,
   ]);
