@@ -4,6 +4,7 @@ import {
   buildResolverRequestUrl,
   isPublicResolverUrl,
 } from "../video/resolver-address";
+import { ResolverError, ResolverErrorCode } from "./resolver-error";
 import {
   containsResolverSecret,
   encodeBasicCredentials,
@@ -24,7 +25,10 @@ async function readBodyText(response) {
     }
     byteCount += value.byteLength;
     if (byteCount > MAX_REPLY_BYTES) {
-      throw new Error(`Resolver reply exceeds ${MAX_REPLY_BYTES} bytes`);
+      throw new ResolverError(
+        ResolverErrorCode.INVALID_REPLY,
+        `Resolver reply exceeds ${MAX_REPLY_BYTES} bytes`,
+      );
     }
     text += decoder.decode(value, { stream: true });
   }
@@ -35,19 +39,27 @@ async function readJsonUrl(response) {
   try {
     return JSON.parse(text)?.url;
   } catch (error) {
-    throw new Error("Resolver reply is not valid JSON", { cause: error });
+    throw new ResolverError(
+      ResolverErrorCode.INVALID_REPLY,
+      "Resolver reply is not valid JSON",
+      { cause: error },
+    );
   }
 }
 
 function getRedirectUrl({ headers, status }, resolverUrl) {
   const location = headers.get("location");
   if (!location || !URL.canParse(location, resolverUrl.origin)) {
-    throw new Error(`Resolver replied HTTP ${status} with no valid Location`);
+    throw new ResolverError(
+      ResolverErrorCode.INVALID_REPLY,
+      `Resolver replied HTTP ${status} with no valid Location`,
+    );
   }
   const redirectUrl = new URL(location, resolverUrl.origin);
   // A redirect on the same host is an HTTPS upgrade or a login page, not media.
   if (redirectUrl.hostname === resolverUrl.hostname) {
-    throw new Error(
+    throw new ResolverError(
+      ResolverErrorCode.SAME_HOST_REDIRECT,
       `Resolver redirected to its own host ${resolverUrl.hostname}`,
     );
   }
@@ -57,10 +69,16 @@ function getRedirectUrl({ headers, status }, resolverUrl) {
 function validateReplyUrl(replyUrl, resolverUrl) {
   const url = typeof replyUrl === "string" ? parseHttpUrl(replyUrl) : null;
   if (!url) {
-    throw new Error("Resolver reply contains no http(s) URL");
+    throw new ResolverError(
+      ResolverErrorCode.INVALID_REPLY,
+      "Resolver reply contains no http(s) URL",
+    );
   }
   if (containsResolverSecret(url, resolverUrl)) {
-    throw new Error("Resolver reply repeats a secret of resolverBaseUrl");
+    throw new ResolverError(
+      ResolverErrorCode.SECRET_IN_REPLY,
+      "Resolver reply repeats a secret of resolverBaseUrl",
+    );
   }
 }
 
@@ -85,7 +103,11 @@ async function requestSendableUrl({
 
   const isRedirect = response.status >= 300 && response.status < 400;
   if (!response.ok && !isRedirect) {
-    throw new Error(`Resolver replied HTTP ${response.status}`);
+    throw new ResolverError(
+      ResolverErrorCode.HTTP_STATUS,
+      `Resolver replied HTTP ${response.status}`,
+      { status: response.status },
+    );
   }
   const replyUrl = isRedirect
     ? getRedirectUrl(response, resolverUrl)
@@ -105,8 +127,8 @@ async function requestSendableUrl({
  * Asks the resolver for a form of `originalUrl` that a headset can play.
  *
  * Resolves to `{ url }`, or to `{ url: null, reason: "tooLong" }` when the
- * result does not fit in the chatbox. Rejects on an unusable reply, on timeout
- * and when the optional `signal` aborts.
+ * result does not fit in the chatbox. Rejects with a ResolverError, also
+ * when the optional `signal` aborts.
  */
 export async function resolveVideoUrl({
   fetch,
@@ -115,7 +137,10 @@ export async function resolveVideoUrl({
   signal,
 }) {
   if (signal?.aborted) {
-    throw new Error("Resolver request was aborted before it started");
+    throw new ResolverError(
+      ResolverErrorCode.ABORTED,
+      "Resolver request was aborted before it started",
+    );
   }
 
   // Aborting is not enough: on iOS, expo/fetch never settles a body read when
@@ -125,11 +150,19 @@ export async function resolveVideoUrl({
     rejectRequest = reject;
   });
   function handleAbort() {
-    rejectRequest(new Error("Resolver request was aborted"));
+    rejectRequest(
+      new ResolverError(
+        ResolverErrorCode.ABORTED,
+        "Resolver request was aborted",
+      ),
+    );
   }
   function handleTimeout() {
     rejectRequest(
-      new Error(`Resolver request timed out after ${RESOLVER_TIMEOUT_MS} ms`),
+      new ResolverError(
+        ResolverErrorCode.TIMEOUT,
+        `Resolver request timed out after ${RESOLVER_TIMEOUT_MS} ms`,
+      ),
     );
   }
 
@@ -146,6 +179,15 @@ export async function resolveVideoUrl({
         signal: controller.signal,
       }),
     ]);
+  } catch (error) {
+    if (error instanceof ResolverError) {
+      throw error;
+    }
+    throw new ResolverError(
+      ResolverErrorCode.UNREACHABLE,
+      "Resolver connection failed",
+      { cause: error },
+    );
   } finally {
     clearTimeout(timeoutId);
     signal?.removeEventListener("abort", handleAbort);

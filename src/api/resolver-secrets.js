@@ -2,6 +2,9 @@ const SECRET_PARAMETER_NAME = /auth|key|pass|pwd|secret|sig|token/i;
 const MIN_TOKEN_LENGTH = 8;
 // Option values such as "bilibili" and "bestvideo" are shorter than this.
 const MIN_DIGITLESS_TOKEN_LENGTH = 12;
+// A word, a format or version such as "mp4" and "v2", or a resolution.
+const PLAIN_WORD =
+  /^(?:[A-Z]?[a-z]{1,11}|[a-z]{1,2}\d{1,3}|m3u8|\d{3,4}p\d{0,2}|720|1080|\dk)$/;
 
 /** Returns one character for each byte. Unlike decodeURIComponent, never throws. */
 function percentDecode(text) {
@@ -22,7 +25,10 @@ function isTokenLike(value) {
   const minLength = /\d/.test(value)
     ? MIN_TOKEN_LENGTH
     : MIN_DIGITLESS_TOKEN_LENGTH;
-  return value.length >= minLength;
+  return (
+    value.length >= minLength &&
+    !value.split(/[-_.]/).every((word) => PLAIN_WORD.test(word))
+  );
 }
 
 function getQuerySecrets({ searchParams }) {
@@ -38,8 +44,9 @@ function getQuerySecrets({ searchParams }) {
 
 function getSecrets(resolverUrl) {
   return [
-    // A user name with no password is an API key.
-    resolverUrl.password || resolverUrl.username,
+    // The user name can be an API key.
+    resolverUrl.username,
+    resolverUrl.password,
     encodeBasicCredentials(resolverUrl),
     ...resolverUrl.pathname.split("/").filter(isTokenLike),
     ...getQuerySecrets(resolverUrl),

@@ -1,29 +1,28 @@
-import { parseHttpUrl } from "./parse-http-url";
+import getVideoId from "get-video-id";
 
-const YOUTUBE_HOST = /^(?:(?:www|m|music)\.)?youtube(?:-nocookie)?\.com$/;
-const YOUTUBE_SHORT_HOST = /^(?:www\.)?youtu\.be$/;
-const BILIBILI_HOST = /^(?:(?:www|m)\.)?bilibili\.com$/;
-const DROPBOX_HOST = /^(?:www\.)?dropbox\.com$/;
+import { omitParameters, parseHttpUrl } from "./parse-http-url";
+import { BILIBILI_HOST, DROPBOX_HOST, YOUTUBE_HOST } from "./video-hosts";
 
-const YOUTUBE_VIDEO_ID = /^[\w-]+$/;
-const YOUTUBE_VIDEO_ROUTES = ["shorts", "live", "embed", "v"];
+const YOUTUBE_VIDEO_ID = /^[\w-]{11}$/;
 // Playlist and channel embeds have one of these in the video ID's position.
 const YOUTUBE_RESERVED_IDS = ["videoseries", "live_stream", "playlist"];
 // For example "90", "90.5s" or "1h2m3s".
 const YOUTUBE_START_TIME = /^(?:(\d+)h)?(?:(\d+)m)?(?:(\d+)(?:\.\d+)?s?)?$/;
 
-const BILIBILI_POSITION_PARAMETERS = ["p", "t"];
-const DROPBOX_ACCESS_PARAMETERS = ["rlkey", "st"];
+const BILIBILI_TRACKING_PARAMETER =
+  /^(?:(?:share|utm|from)_\w+|from|spm_id_from|spmid|vd_source|buvid|bbid|mid|up_id|plat_id|unique_k|timestamp|ts|seid|trackid|is_story_h5|-Arouter)$/;
+const DROPBOX_MODE_PARAMETER = /^dl$/;
 
-function getYouTubeVideoId({ hostname, pathname, searchParams }) {
-  const [, firstSegment, secondSegment] = pathname.split("/");
-  if (YOUTUBE_SHORT_HOST.test(hostname)) {
-    return firstSegment;
-  }
-  if (YOUTUBE_VIDEO_ROUTES.includes(firstSegment)) {
-    return secondSegment;
-  }
-  return searchParams.get("v");
+function getYouTubeVideoId({ href, origin, pathname, searchParams }) {
+  // get-video-id reads any parameter whose name ends in "v", so the query comes last.
+  return [
+    searchParams.get("v"),
+    getVideoId(origin + pathname).id,
+    getVideoId(href).id,
+  ].find(
+    (id) =>
+      id && YOUTUBE_VIDEO_ID.test(id) && !YOUTUBE_RESERVED_IDS.includes(id),
+  );
 }
 
 function getYouTubeStartSec({ hash, searchParams }) {
@@ -37,11 +36,8 @@ function getYouTubeStartSec({ hash, searchParams }) {
 }
 
 function normalizeYouTubeUrl(url) {
-  const videoId = getYouTubeVideoId(url) ?? "";
-  if (
-    !YOUTUBE_VIDEO_ID.test(videoId) ||
-    YOUTUBE_RESERVED_IDS.includes(videoId)
-  ) {
+  const videoId = getYouTubeVideoId(url);
+  if (!videoId) {
     return null;
   }
   const watchUrl = `https://www.youtube.com/watch?v=${videoId}`;
@@ -49,25 +45,26 @@ function normalizeYouTubeUrl(url) {
   return startSec > 0 ? `${watchUrl}&t=${startSec}` : watchUrl;
 }
 
-function pickParameters(url, names) {
-  return [...url.searchParams].filter(([name]) => names.includes(name));
-}
-
-function formatUrl(origin, pathname, parameters) {
-  const query = new URLSearchParams(parameters).toString();
-  return query ? `${origin}${pathname}?${query}` : `${origin}${pathname}`;
-}
-
 function normalizeBilibiliUrl(url) {
-  const parameters = pickParameters(url, BILIBILI_POSITION_PARAMETERS);
-  return formatUrl("https://www.bilibili.com", url.pathname, parameters);
+  const query = omitParameters(url, BILIBILI_TRACKING_PARAMETER).join("&");
+  return `https://www.bilibili.com${url.pathname}${query && `?${query}`}`;
 }
 
 function normalizeDropboxUrl(url) {
-  return formatUrl("https://www.dropbox.com", url.pathname, [
-    ...pickParameters(url, DROPBOX_ACCESS_PARAMETERS),
-    ["dl", "1"],
-  ]);
+  const query = [...omitParameters(url, DROPBOX_MODE_PARAMETER), "dl=1"].join(
+    "&",
+  );
+  return `https://www.dropbox.com${url.pathname}?${query}`;
+}
+
+/** Whether `videoUrl` is a YouTube playlist that names no video. */
+export function isPlaylistUrl(videoUrl) {
+  const url = new URL(videoUrl);
+  return (
+    YOUTUBE_HOST.test(url.hostname) &&
+    url.searchParams.has("list") &&
+    !getYouTubeVideoId(url)
+  );
 }
 
 /**
@@ -81,7 +78,7 @@ export function normalizeVideoUrl(videoUrl) {
     return null;
   }
   const { hostname } = url;
-  if (YOUTUBE_HOST.test(hostname) || YOUTUBE_SHORT_HOST.test(hostname)) {
+  if (YOUTUBE_HOST.test(hostname)) {
     return normalizeYouTubeUrl(url);
   }
   if (BILIBILI_HOST.test(hostname)) {

@@ -6,3 +6,11 @@ const HTTP_URL = /^https?:\/\/(?![/\\])[^\s\p{Cc}\p{Cs}]+$/iu;
 export function parseHttpUrl(text) {
   return HTTP_URL.test(text) && URL.canParse(text) ? new URL(text) : null;
 }
+
+/** Returns the query's other `name=value` pairs, in their original encoding. */
+export function omitParameters({ search }, namePattern) {
+  return search
+    .slice(1)
+    .split("&")
+    .filter((pair) => pair !== "" && !namePattern.test(pair.split("=")[0]));
+}

@@ -2,7 +2,7 @@ import ipaddr from "ipaddr.js";
 
 import { isOversized } from "../constants/limits";
 import { normalizeAddressText } from "../network/normalize-address-text";
-import { parseHttpUrl } from "./parse-http-url";
+import { omitParameters, parseHttpUrl } from "./parse-http-url";
 
 const PRIVATE_DOMAIN =
   /\.(?:arpa|corp|fritz\.box|home|internal|intranet|lan|local|localdomain|localhost|test)$/;
@@ -39,15 +39,9 @@ export function parseResolverAddress(text) {
   return isOversized(url.href) ? { error: "oversized" } : { url: url.href };
 }
 
-/**
- * Returns the address's `name=value` pairs in their original encoding. `url` is
- * omitted, because resolvers publish their address as `https://host/?url=`.
- */
-function getQueryPairs({ search }) {
-  return search
-    .slice(1)
-    .split("&")
-    .filter((pair) => pair !== "" && pair.split("=")[0] !== "url");
+/** `url` is omitted, because resolvers publish their address as `https://host/?url=`. */
+function getQueryPairs(resolverUrl) {
+  return omitParameters(resolverUrl, /^url$/);
 }
 
 /** Returns the URL that resolves `originalUrl`. It contains no credentials. */

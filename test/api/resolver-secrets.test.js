@@ -8,6 +8,8 @@ describe("containsResolverSecret", () => {
   it.each([
     ["https://me:pw@r.example/", "https://me:pw@cdn.example/a.mp4"],
     ["https://me:pw@r.example/", "https://cdn.example/?auth=bWU6cHc%3D"],
+    ["http://KEY:x@r.example/", "https://cdn.example/KEY/a.mp4"],
+    ["https://r.example/a8f3-k2p9", "https://cdn.example/a8f3-k2p9/a.mp4"],
     ["https://apikey@r.example/", "https://cdn.example/apikey/a.mp4"],
     ["https://r.example/?token=abc", "https://cdn.example/?t=abc"],
     ["https://r.example/?k=a8f3k2p9", "https://cdn.example/va8f3k2p9x.mp4"],
@@ -35,7 +37,14 @@ describe("containsResolverSecret", () => {
     ["https://r.example/download", "https://cdn.example/download/a.mp4"],
     ["https://r.example/?key=1", "https://cdn.example/v1080.mp4"],
     ["https://r.example/?token=a8f3k2p9", "https://cdn.example/?token=other"],
-    ["https://video:pw@r.example/", "https://cdn.example/video.mp4"],
+    [
+      "https://r.example/video-resolver",
+      "https://r.example/video-resolver/a.mp4",
+    ],
+    [
+      "https://r.example/?format=mp4_1080p",
+      "https://cdn.example/mp4_1080p/a.mp4",
+    ],
   ])("finds no secret of %s in %s", (resolverBaseUrl, replyUrl) => {
     expect(checkReply(resolverBaseUrl, replyUrl)).toBe(false);
   });

@@ -11,6 +11,8 @@ describe("extractVideoUrl", () => {
     "https://video.example/日々の動画・夏.mp4",
     "https://resolver.example/?url=https://youtu.be/abc",
     "http://[fd00::1]:8080/a.mp4",
+    "https://files.example/【MV】song.mp4",
+    "https://files.example/vod/a.mp4/playlist.m3u8",
     `https://video.example/${"a".repeat(300)}`,
   ])("returns %s unchanged", (url) => {
     expect(extractVideoUrl(url)).toEqual({ url });
@@ -46,6 +48,34 @@ describe("extractVideoUrl", () => {
     expect(extractVideoUrl(text)).toEqual({ url: "https://b23.tv/aB3" });
   });
 
+  it.each([
+    [
+      "https://files.example/My Movie (2020).mp4",
+      "https://files.example/My%20Movie%20(2020).mp4",
+    ],
+    [
+      "(https://files.example/Part #1.webm?key=a).",
+      "https://files.example/Part%20%231.webm?key=a",
+    ],
+    ["https://files.example/a.mp4を見て", "https://files.example/a.mp4"],
+    [
+      "これ見てhttps://youtu.be/aqz-KE-bpKQすごいよ",
+      "https://youtu.be/aqz-KE-bpKQ",
+    ],
+    [
+      "https://youtu.be/aqz-KE-bpKQ or clip.mp4",
+      "https://youtu.be/aqz-KE-bpKQ",
+    ],
+    ["https://a.example/watch?v=1 or clip.mp4", "https://a.example/watch?v=1"],
+    [
+      "https://a.example/page https://b.example/b.mp4",
+      "https://a.example/page",
+    ],
+    ["https://a.example/page\nclip.mp4", "https://a.example/page"],
+  ])("reads %j as %s", (text, url) => {
+    expect(extractVideoUrl(text)).toEqual({ url });
+  });
+
   it("keeps balanced parentheses inside a Markdown link", () => {
     expect(
       extractVideoUrl("[Heat](https://video.example/Heat_(1995))."),
@@ -59,6 +89,7 @@ describe("extractVideoUrl", () => {
     [" \n\u200b", "required"],
     ["youtu.be/abc", "invalid"],
     ["ftp://video.example/a.mp4", "invalid"],
+    ["rtspt://stream.example/live", "stream"],
     ["https://", "invalid"],
     ["https:///a.mp4", "invalid"],
     ["https://video.example:99999/", "invalid"],

@@ -11,6 +11,12 @@ describe("normalizeVideoUrl", () => {
     "https://www.youtube.com/live/aB3_dE6-gH9?feature=shared",
     "https://www.youtube.com/embed/aB3_dE6-gH9",
     "https://www.youtube-nocookie.com/embed/aB3_dE6-gH9",
+    "https://www.youtube.com/watch/aB3_dE6-gH9",
+    "https://www.youtube.com/e/aB3_dE6-gH9",
+    "https://www.youtube.com/?vi=aB3_dE6-gH9",
+    "https://www.youtube.com/attribution_link?u=%2Fwatch%3Fv%3DaB3_dE6-gH9",
+    "https://www.youtube.com/watch?rv=zzzzzzzzzzz&v=aB3_dE6-gH9",
+    "https://www.youtube.com/live/aB3_dE6-gH9?rv=zzzzzzzzzzz",
     "https://youtu.be/aB3_dE6-gH9?t=0",
     "https://youtu.be/aB3_dE6-gH9?t=soon",
   ])("converts %s to a watch URL", (url) => {
@@ -44,11 +50,15 @@ describe("normalizeVideoUrl", () => {
     ],
     [
       "https://www.dropbox.com/scl/fi/id/a%20b.mp4?rlkey=k1&e=1&st=s2&dl=0",
-      "https://www.dropbox.com/scl/fi/id/a%20b.mp4?rlkey=k1&st=s2&dl=1",
+      "https://www.dropbox.com/scl/fi/id/a%20b.mp4?rlkey=k1&e=1&st=s2&dl=1",
+    ],
+    [
+      "https://www.bilibili.com/festival/gala?bvid=BV1ab4y1c77d",
+      "https://www.bilibili.com/festival/gala?bvid=BV1ab4y1c77d",
     ],
     [
       "https://dropbox.com/s/id/a.mp4?raw=1",
-      "https://www.dropbox.com/s/id/a.mp4?dl=1",
+      "https://www.dropbox.com/s/id/a.mp4?raw=1&dl=1",
     ],
   ])("converts %s to %s", (url, expected) => {
     expect(normalizeVideoUrl(url)).toBe(expected);
@@ -60,6 +70,7 @@ describe("normalizeVideoUrl", () => {
     "https://www.youtube.com/embed/live_stream?channel=UC1",
     "https://www.youtube.com/@channel/live",
     "https://www.youtube.com/watch?v=a%26b",
+    "https://www.youtube.com/user/name/playlists",
     "https://youtu.be/",
   ])("returns null for %s, which names no video", (url) => {
     expect(normalizeVideoUrl(url)).toBeNull();
