@@ -1,40 +1,35 @@
 import ipaddr from "ipaddr.js";
 
+import { getSubnet, isInPhoneSubnet } from "./subnet";
+
 const { IPv4 } = ipaddr;
 
-// iOS reports "0.0.0.0" for a missing value, and Android can report IPv6.
-function isKnownIpv4(address) {
-  return Boolean(address) && address !== "0.0.0.0" && IPv4.isValid(address);
-}
-
-function isOnOtherSubnet(ip, { ipAddress, subnetMask }) {
-  if (!isKnownIpv4(ipAddress) || !isKnownIpv4(subnetMask)) {
-    return false;
-  }
-  const prefixLength = IPv4.parse(subnetMask).prefixLengthFromSubnetMask();
-  return (
-    prefixLength !== null &&
-    !IPv4.parse(ip).match(IPv4.parse(ipAddress), prefixLength)
-  );
-}
-
 /**
- * Returns why the canonical address `ip` is unlikely to be the game device:
- * "ownAddress", "publicAddress", "otherSubnet" or null. `ipAddress` and
- * `subnetMask` describe the phone, and are null when unknown.
+ * Returns why the canonical address `ip` is unlikely to be the game device, as a
+ * key of `connect.warnings`, or null. `network` describes the phone.
  */
-export function getAddressWarning(ip, { ipAddress, subnetMask }) {
+export function getAddressWarning(ip, network) {
   const range = IPv4.parse(ip).range();
-  // The game can run on the same phone.
   if (range === "loopback") {
-    return null;
+    return "loopback";
   }
-  if (ip === ipAddress) {
+  if (ip === network.ipAddress) {
     return "ownAddress";
   }
   // ipaddr.js calls an address "unicast" when it is in no special-use range.
   if (range === "unicast") {
     return "publicAddress";
   }
-  return isOnOtherSubnet(ip, { ipAddress, subnetMask }) ? "otherSubnet" : null;
+  const subnet = getSubnet(network);
+  if (subnet === null) {
+    return null;
+  }
+  if (!isInPhoneSubnet(ip, network)) {
+    return "otherSubnet";
+  }
+  const reservedIps = [
+    IPv4.networkAddressFromCIDR(subnet),
+    IPv4.broadcastAddressFromCIDR(subnet),
+  ].map(String);
+  return reservedIps.includes(ip) ? "subnetAddress" : null;
 }
