@@ -64,8 +64,15 @@ module.exports = {
     ["expo-router", { sitemap: false }],
     "expo-speech-recognition",
     ["expo-localization", { supportedLocales: LANGUAGES }],
-    // A release build needs cleartext to reach an http:// resolver.
-    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
+    [
+      "expo-build-properties",
+      {
+        // A release build needs cleartext to reach an http:// resolver.
+        android: { usesCleartextTraffic: true },
+        // Built with the iOS 27 SDK, an app with no scene manifest crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       "expo-sharing",
       { android: { enabled: true, singleShareMimeTypes: ["text/plain"] } },

@@ -23,5 +23,6 @@ export function createSimulatedConditions() {
     background: createCondition(),
     sendFailure: createCondition(),
     microphoneDenied: createCondition(),
+    gameNotFound: createCondition(),
   };
 }

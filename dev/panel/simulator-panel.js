@@ -62,6 +62,10 @@ export function SimulatorPanel({ conditions }) {
         condition={conditions.microphoneDenied}
         label="Simulate microphone denied"
       />
+      <ConditionCheckbox
+        condition={conditions.gameNotFound}
+        label="Simulate game not found"
+      />
 
       <h3>Resolver stand-in</h3>
       <dl>

@@ -54,7 +54,7 @@ function decodeStateChange(packet) {
 /** Listens for OSC packets and keeps the state that the game would display. */
 async function startChatboxSimulator({ port }) {
   const socket = await bindUnusedPort(port);
-  const boundPort = socket?.address().port ?? null;
+  const boundPort = socket?.address().port ?? port;
   const listeners = new Set();
   let state = {
     summary: socket

@@ -5,6 +5,7 @@ const consumers = require("node:stream/consumers");
 const { pipeline } = require("node:stream/promises");
 const { promisify } = require("node:util");
 
+const { encodeAnnouncement, isGameQuery } = require("./game-announcement");
 const { LOOPBACK_IP, startLoopbackServer } = require("./loopback-server");
 
 const LOOPBACK_HOSTNAMES = [LOOPBACK_IP, "localhost"];
@@ -64,6 +65,11 @@ async function routeRequest(request, response, simulator) {
     await relayDatagram(request, response, Number(searchParams.get("port")));
   } else if (route === "POST /fetch") {
     await relayFetch(request, response);
+  } else if (route === "GET /mdns") {
+    response.end(encodeAnnouncement(simulator.port));
+  } else if (route === "POST /mdns") {
+    const query = await consumers.buffer(request);
+    response.end(isGameQuery(query) ? encodeAnnouncement(simulator.port) : "");
   } else if (route === "GET /simulator") {
     streamSimulatorState(response, simulator);
   } else {
@@ -73,7 +79,7 @@ async function routeRequest(request, response, simulator) {
 
 /**
  * Starts the HTTP server that does for the preview what a browser cannot. It
- * serves only the preview's origin and sends only to loopback.
+ * refuses requests from other sites, and sends only to loopback.
  */
 function startRelay({ port, previewPort, simulator }) {
   const previewOrigins = LOOPBACK_HOSTNAMES.map(
@@ -81,7 +87,13 @@ function startRelay({ port, previewPort, simulator }) {
   );
 
   return startLoopbackServer(port, async (request, response) => {
-    const { origin } = request.headers;
+    // A local program sends no Origin, nor does a browser with web security off.
+    const { host = "", origin = previewOrigins[0] } = request.headers;
+    // A site can rebind its own name to loopback, and then needs no Origin.
+    if (!LOOPBACK_HOSTNAMES.includes(host.replace(/:\d+$/, ""))) {
+      response.writeHead(403).end(`Host must be loopback, got ${host}`);
+      return;
+    }
     if (!previewOrigins.includes(origin)) {
       response
         .writeHead(403)

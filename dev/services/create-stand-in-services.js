@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import packageJson from "../../package.json";
+import { createLogger } from "../../src/services/logger";
 import { createAppStateStandIn } from "./app-state";
 import { fetchThroughRelay } from "./fetch";
+import { createMdnsStandIn } from "./mdns";
 import { createNetworkStandIn } from "./network";
 import { createSpeechStandIn } from "./speech";
 import { createUdpStandIn } from "./udp";
@@ -18,7 +20,10 @@ function getLocalePreferences() {
 
 /** The browser's counterpart of createDeviceServices(). */
 export function createStandInServices(conditions) {
+  const logger = createLogger();
   return {
+    logger,
+    mdns: createMdnsStandIn(conditions.gameNotFound, logger),
     udp: createUdpStandIn(conditions.sendFailure),
     network: createNetworkStandIn(conditions.wifiOff),
     appState: createAppStateStandIn(conditions.background),
@@ -33,11 +38,16 @@ export function createStandInServices(conditions) {
     // A denied paste gives an empty string, as on iOS.
     clipboard: {
       readText: () => navigator.clipboard.readText().catch(() => ""),
+      writeText: (text) =>
+        navigator.clipboard.writeText(text).then(
+          () => true,
+          () => false,
+        ),
     },
     locale: { getPreferences: getLocalePreferences },
 
     // These capabilities have no effect in a browser.
-    haptics: { playSendFeedback() {} },
+    haptics: { playSendFeedback() {}, playFailureFeedback() {} },
     keepAwake: { setActive() {} },
     brightness: { dim() {}, restore() {} },
     foregroundService: {
@@ -49,6 +59,8 @@ export function createStandInServices(conditions) {
     share: { consumeSharedText: () => null },
     system: {
       appVersion: packageJson.version,
+      platformName: "preview",
+      platformVersion: navigator.userAgent,
       openSettings() {},
       setColorScheme() {},
     },

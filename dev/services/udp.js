@@ -1,4 +1,4 @@
-import { createSerialQueue } from "../../src/services/serial-queue";
+import { createSerialQueue } from "../../src/utils/serial-queue";
 import { RELAY_URL } from "../server-urls";
 
 /** Sends each datagram through the relay, to 127.0.0.1 whatever its `ip` is. */

@@ -5,7 +5,9 @@ const textEncoder = new TextEncoder();
 /** Returns the UTF-8 bytes of `text`, NUL-terminated and padded to alignment. */
 function encodeOscString(text) {
   if (text.includes("\0")) {
-    throw new RangeError(`OSC string ${JSON.stringify(text)} contains NUL`);
+    throw new RangeError(
+      `OSC string contains NUL at index ${text.indexOf("\0")}`,
+    );
   }
   const bytes = textEncoder.encode(text);
   const paddingLength =

@@ -5,12 +5,12 @@ import {
 } from "expo-brightness";
 import { AppState, Platform } from "react-native";
 
-import { createSerialQueue } from "./serial-queue";
+import { createSerialQueue } from "../utils/serial-queue";
 
 // Not 0, which is Android's BRIGHTNESS_OVERRIDE_OFF.
 const DIMMED_LEVEL = 0.01;
 
-export function createBrightnessService() {
+export function createBrightnessService(logger) {
   const enqueueTask = createSerialQueue();
   const applyLevel = Platform.OS === "ios" ? applyIosLevel : applyAndroidLevel;
   let isDimRequested = false;
@@ -44,9 +44,10 @@ export function createBrightnessService() {
   }
 
   function scheduleUpdate() {
-    enqueueTask(applyLevel).catch(() => {
-      // savedLevel is kept, so the next update can still restore it.
-    });
+    // After an error savedLevel is kept, so the next update can still restore it.
+    enqueueTask(applyLevel).catch((error) =>
+      logger.logError("brightness", error.message),
+    );
   }
 
   function dim() {

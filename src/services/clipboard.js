@@ -1,10 +1,25 @@
-import { getStringAsync } from "expo-clipboard";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 
-export function createClipboardService() {
-  return { readText };
-}
+export function createClipboardService(logger) {
+  /** Resolves to "" when the clipboard has no text or the paste is denied. */
+  async function readText() {
+    try {
+      return await getStringAsync();
+    } catch (error) {
+      logger.logError("clipboard", error.message);
+      return "";
+    }
+  }
 
-/** Resolves to "" when the clipboard has no text or the paste is denied. */
-function readText() {
-  return getStringAsync().catch(() => "");
+  /** Resolves to whether `text` was copied. */
+  async function writeText(text) {
+    try {
+      return await setStringAsync(text);
+    } catch (error) {
+      logger.logError("clipboard", error.message);
+      return false;
+    }
+  }
+
+  return { readText, writeText };
 }

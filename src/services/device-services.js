@@ -11,6 +11,8 @@ import { createForegroundService } from "./foreground-service";
 import { createHapticsService } from "./haptics";
 import { createKeepAwakeService } from "./keep-awake";
 import { createLocaleService } from "./locale";
+import { createLogger } from "./logger";
+import { createMdnsService } from "./mdns";
 import { createNetworkService } from "./network";
 import { createShareService } from "./share";
 import { createSpeechService } from "./speech";
@@ -20,21 +22,25 @@ import { createUdpService } from "./udp";
 /** Call once: the adapters keep their native listeners until the process ends. */
 export function createDeviceServices() {
   const appState = createAppStateService();
+  const clock = createClockService();
+  const logger = createLogger();
   return {
     appState,
-    brightness: createBrightnessService(),
-    clipboard: createClipboardService(),
-    clock: createClockService(),
+    brightness: createBrightnessService(logger),
+    clipboard: createClipboardService(logger),
+    clock,
     fetch,
-    foregroundService: createForegroundService(appState),
-    haptics: createHapticsService(),
-    keepAwake: createKeepAwakeService(),
+    foregroundService: createForegroundService(appState, logger),
+    haptics: createHapticsService(logger),
+    keepAwake: createKeepAwakeService(logger),
     locale: createLocaleService(),
-    network: createNetworkService(),
+    logger,
+    mdns: createMdnsService(logger),
+    network: createNetworkService(logger),
     share: createShareService(),
-    speech: createSpeechService(ExpoSpeechRecognitionModule, Platform),
+    speech: createSpeechService(ExpoSpeechRecognitionModule, Platform, logger),
     storage: AsyncStorage,
-    system: createSystemService(),
-    udp: createUdpService(),
+    system: createSystemService(logger),
+    udp: createUdpService(clock),
   };
 }

@@ -2,7 +2,7 @@ import { PermissionsAndroid, Platform } from "react-native";
 import BackgroundActions from "react-native-background-actions";
 
 import { THEME_COLORS } from "../constants/theme";
-import { createSerialQueue } from "./serial-queue";
+import { createSerialQueue } from "../utils/serial-queue";
 
 const START_TIMEOUT_MS = 5000;
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
@@ -17,7 +17,7 @@ const TASK_OPTIONS = {
 };
 
 /** Keeps JavaScript timers running on Android while the app is backgrounded. */
-export function createForegroundService(appState) {
+export function createForegroundService(appState, logger) {
   const isSupported = Platform.OS === "android";
   const enqueueTask = createSerialQueue();
 
@@ -29,8 +29,21 @@ export function createForegroundService(appState) {
       await PermissionsAndroid.request(
         PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS,
       );
-    } catch {
+    } catch (error) {
       // Without the permission the service runs with its notification hidden.
+      logger.logError("foregroundService", error.message);
+    }
+  }
+
+  async function stopTask() {
+    if (!BackgroundActions.isRunning()) {
+      return;
+    }
+    try {
+      await BackgroundActions.stop();
+    } catch (error) {
+      // stop() ends the task first, and a service without a task stops itself.
+      logger.logError("foregroundService", error.message);
     }
   }
 
@@ -82,15 +95,4 @@ function startTask(notificationOptions) {
     const options = { ...TASK_OPTIONS, ...notificationOptions };
     BackgroundActions.start(runTask, options).catch(reject);
   }).finally(() => clearTimeout(timer));
-}
-
-async function stopTask() {
-  if (!BackgroundActions.isRunning()) {
-    return;
-  }
-  try {
-    await BackgroundActions.stop();
-  } catch {
-    // stop() ends the task first, and a service without a task stops itself.
-  }
 }

@@ -1,11 +1,22 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from "expo-haptics";
 
-export function createHapticsService() {
-  return { playSendFeedback };
-}
+export function createHapticsService(logger) {
+  function logError(error) {
+    logger.logError("haptics", error.message);
+  }
 
-function playSendFeedback() {
-  impactAsync(ImpactFeedbackStyle.Light).catch(() => {
-    // A device without a vibration motor sends without feedback.
-  });
+  function playSendFeedback() {
+    impactAsync(ImpactFeedbackStyle.Light).catch(logError);
+  }
+
+  function playFailureFeedback() {
+    notificationAsync(NotificationFeedbackType.Error).catch(logError);
+  }
+
+  return { playSendFeedback, playFailureFeedback };
 }

@@ -3,7 +3,7 @@ import NetInfo from "@react-native-community/netinfo";
 // iOS reports this for an interface that has no address.
 const UNSPECIFIED_ADDRESS = "0.0.0.0";
 
-export function createNetworkService() {
+export function createNetworkService(logger) {
   // By default NetInfo polls a Google URL on iOS. This call must precede every
   // subscription, because configure() drops the existing listeners.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -14,7 +14,10 @@ export function createNetworkService() {
   // the calls that it queued behind it unsettled.
   function getState() {
     pendingRead ??= NetInfo.refresh()
-      .catch(() => ({ type: "unknown" }))
+      .catch((error) => {
+        logger.logError("network", error.message);
+        return { type: "unknown" };
+      })
       .then((netInfoState) => {
         pendingRead = null;
         return convertState(netInfoState);

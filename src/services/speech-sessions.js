@@ -1,3 +1,4 @@
+import { isNewSegment, normalizeTranscript } from "../dictation/is-new-segment";
 import { joinTranscript } from "../dictation/join-transcript";
 import { getSpeechErrorCode } from "./speech-errors";
 
@@ -17,7 +18,10 @@ const RECOGNITION_OPTIONS = {
  * session accepts results and "end" only after its own "audiostart", and it does
  * not start the recognizer until a previous abort has completed.
  */
-export function createSessionManager(recognizer, { os, isAvailable }) {
+export function createSessionManager(
+  recognizer,
+  { os, omitsFinalResults, isAvailable, logger },
+) {
   let session = null;
   let abortTimer = null;
 
@@ -41,6 +45,8 @@ export function createSessionManager(recognizer, { os, isAvailable }) {
       onTranscript,
       onEnd,
       finalText: "",
+      segmentText: "",
+      segmentChangedAtMs: 0,
       transcript: "",
       hasAudioStarted: false,
       stopTimer: null,
@@ -125,12 +131,35 @@ export function createSessionManager(recognizer, { os, isAvailable }) {
     }
     const segmentText = results[0]?.transcript.trim();
     if (segmentText) {
-      session.transcript = joinTranscript(session.finalText, segmentText);
+      const pauseMs = performance.now() - session.segmentChangedAtMs;
+      if (
+        omitsFinalResults &&
+        !isFinal &&
+        isNewSegment(session.segmentText, segmentText, pauseMs)
+      ) {
+        commitSegment();
+      }
+      setSegmentText(segmentText);
     }
     if (isFinal) {
-      session.finalText = session.transcript;
+      commitSegment();
     }
     session.onTranscript(session.transcript);
+  }
+
+  function setSegmentText(text) {
+    if (
+      normalizeTranscript(text) !== normalizeTranscript(session.segmentText)
+    ) {
+      session.segmentChangedAtMs = performance.now();
+    }
+    session.segmentText = text;
+    session.transcript = joinTranscript(session.finalText, text);
+  }
+
+  function commitSegment() {
+    session.finalText = session.transcript;
+    session.segmentText = "";
   }
 
   function handleNoMatch() {
@@ -143,6 +172,9 @@ export function createSessionManager(recognizer, { os, isAvailable }) {
     }
     const isListening = session.hasAudioStarted && session.stopTimer === null;
     const errorCode = getSpeechErrorCode(event, { os, isListening });
+    if (errorCode !== null) {
+      logger.logError("speech", `${event.error}: ${event.message}`);
+    }
     // Before "audiostart", a harmless error belongs to the previous session.
     if (session.hasAudioStarted || errorCode !== null) {
       endSession(session, errorCode);
@@ -170,8 +202,9 @@ export function createSessionManager(recognizer, { os, isAvailable }) {
       recognizer.setAudioSessionActiveIOS(false, {
         notifyOthersOnDeactivation: true,
       });
-    } catch {
+    } catch (error) {
       // iOS throws while audio is still stopping. The next "end" tries again.
+      logger.logError("speech", error.message);
     }
   }
 

@@ -2,16 +2,22 @@ import { createSessionManager } from "./speech-sessions";
 
 // Below Android 13, requiresOnDeviceRecognition is only a hint.
 const MIN_ANDROID_API_LEVEL = 33;
+// Earlier versions can start a new segment with no final result for the last.
+const MIN_IOS_VERSION_WITH_FINAL_RESULTS = 18;
 
 /**
  * On-device dictation. recognizer is ExpoSpeechRecognitionModule, and platform
  * is { OS, Version }. No returned promise rejects.
  */
-export function createSpeechService(recognizer, platform) {
+export function createSpeechService(recognizer, platform, logger) {
   const isAndroid = platform.OS === "android";
   const { startSession } = createSessionManager(recognizer, {
     os: platform.OS,
+    omitsFinalResults:
+      !isAndroid &&
+      parseInt(platform.Version, 10) < MIN_IOS_VERSION_WITH_FINAL_RESULTS,
     isAvailable,
+    logger,
   });
   let hasRequestedPermission = false;
 
@@ -31,7 +37,8 @@ export function createSpeechService(recognizer, platform) {
         return "undetermined";
       }
       return status;
-    } catch {
+    } catch (error) {
+      logger.logError("speech", error.message);
       return "undetermined";
     }
   }
@@ -41,7 +48,8 @@ export function createSpeechService(recognizer, platform) {
     try {
       const { status } = await recognizer.requestPermissionsAsync();
       return status;
-    } catch {
+    } catch (error) {
+      logger.logError("speech", error.message);
       return "undetermined";
     }
   }
@@ -52,7 +60,10 @@ export function createSpeechService(recognizer, platform) {
   }
 
   function getSupportedLocales() {
-    return readLocales().catch(() => []);
+    return readLocales().catch((error) => {
+      logger.logError("speech", error.message);
+      return [];
+    });
   }
 
   /** Resolves to "downloaded", "started", "unsupported" or "failed". */
@@ -70,7 +81,8 @@ export function createSpeechService(recognizer, platform) {
       });
       // Otherwise Android has opened its own dialog or scheduled the download.
       return status === "download_success" ? "downloaded" : "started";
-    } catch {
+    } catch (error) {
+      logger.logError("speech", error.message);
       return "failed";
     }
   }

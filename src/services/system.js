@@ -1,18 +1,21 @@
 import Constants from "expo-constants";
-import { Appearance, Linking } from "react-native";
+import { Appearance, Linking, Platform } from "react-native";
 
-export function createSystemService() {
+export function createSystemService(logger) {
+  function openSettings() {
+    // A managed device can block its settings app.
+    Linking.openSettings().catch((error) =>
+      logger.logError("system", error.message),
+    );
+  }
+
   return {
     appVersion: Constants.expoConfig?.version,
+    platformName: Platform.OS,
+    platformVersion: String(Platform.Version),
     openSettings,
     setColorScheme,
   };
-}
-
-function openSettings() {
-  Linking.openSettings().catch(() => {
-    // A managed device can block its settings app, and there is no alternative.
-  });
 }
 
 /** colorScheme is "system", "light" or "dark". */

@@ -7,7 +7,7 @@ const SEND_TIMEOUT_MS = 1000;
  * Sends datagrams on a socket that is bound on first use. Sends run one at a
  * time, because Android's thread pool can reorder concurrent ones.
  */
-export function createUdpService() {
+export function createUdpService(clock) {
   const waitingSends = [];
   let activeSend = null;
   let socket = null;
@@ -37,7 +37,7 @@ export function createUdpService() {
     }
     const send = waitingSends.shift();
     activeSend = send;
-    send.timer = setTimeout(() => {
+    send.timeoutId = clock.setTimeout(() => {
       const reason = `timed out after ${SEND_TIMEOUT_MS} ms`;
       settleSend(send, createSendError(send, reason));
     }, SEND_TIMEOUT_MS);
@@ -88,7 +88,7 @@ export function createUdpService() {
       return;
     }
     activeSend = null;
-    clearTimeout(send.timer);
+    clock.clearTimeout(send.timeoutId);
     if (error) {
       send.reject(error);
     } else {

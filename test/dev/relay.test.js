@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import http from "node:http";
+
 import { encode, Message } from "node-osc";
 
 import { startChatboxSimulator } from "../../dev/servers/chatbox-simulator";
@@ -72,6 +75,21 @@ describe("the UDP route", () => {
     expect(await response.text()).toContain("70000");
   });
 });
+
+it.each([
+  ["localhost:8082", 200],
+  ["127.0.0.1:8082", 200],
+  ["site.example:8082", 403],
+])(
+  "answers a request with no Origin and the Host %s with HTTP %d",
+  async (host, expected) => {
+    const request = http.get(`${relay.baseUrl}/mdns`, { headers: { host } });
+
+    const [response] = await once(request, "response");
+
+    expect(response.resume().statusCode).toBe(expected);
+  },
+);
 
 describe("the fetch route", () => {
   it("reports a redirect without following it", async () => {

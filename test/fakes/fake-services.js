@@ -2,7 +2,9 @@ import vm from "node:vm";
 
 import { Platform } from "react-native";
 
+import { createLogger } from "../../src/services/logger";
 import { createSpeechService } from "../../src/services/speech";
+import { createFakeMdns } from "./fake-mdns";
 
 export const NETWORKS = {
   wifi: {
@@ -54,8 +56,11 @@ export function createFakeServices({
   const network = createObservable(NETWORKS[networkType]);
   const appState = createObservable(isForeground);
   const activeTags = new Set();
+  const logger = createLogger();
 
   return {
+    logger,
+    mdns: createFakeMdns(Platform.OS === "android"),
     udp,
     storage,
     clock: {
@@ -72,11 +77,18 @@ export function createFakeServices({
       subscribe: appState.subscribe,
       setForeground: appState.setValue,
     },
-    speech: createSpeechService(recognizer, { OS: Platform.OS, Version: 34 }),
+    speech: createSpeechService(
+      recognizer,
+      { OS: Platform.OS, Version: 34 },
+      logger,
+    ),
     // Node's own fetch: the Jest preset's global one sends nothing.
     fetch: jest.fn(vm.runInThisContext("fetch")),
-    clipboard: { readText: jest.fn(async () => "") },
-    haptics: { playSendFeedback: jest.fn() },
+    clipboard: {
+      readText: jest.fn(async () => ""),
+      writeText: jest.fn(async () => true),
+    },
+    haptics: { playSendFeedback: jest.fn(), playFailureFeedback: jest.fn() },
     keepAwake: {
       activeTags,
       setActive: (tag, isActive) =>
@@ -101,6 +113,8 @@ export function createFakeServices({
     },
     system: {
       appVersion: "1.2.3",
+      platformName: Platform.OS,
+      platformVersion: "34",
       openSettings: jest.fn(),
       setColorScheme: jest.fn(),
     },

@@ -5,6 +5,7 @@ import {
 } from "expo-brightness";
 import { Platform } from "react-native";
 
+import { createLogger } from "../../src/services/logger";
 import { createBrightnessService } from "../../src/services/brightness";
 import { mockAppState } from "./mock-app-state";
 
@@ -46,7 +47,7 @@ function setUpBrightness(os) {
     }
   });
   emitStatus = mockAppState("active");
-  brightness = createBrightnessService();
+  brightness = createBrightnessService(createLogger());
 }
 
 describe.each(["android", "ios"])("on %s", (os) => {

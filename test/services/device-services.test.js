@@ -29,6 +29,8 @@ it("has an adapter for each device capability", () => {
     "haptics",
     "keepAwake",
     "locale",
+    "logger",
+    "mdns",
     "network",
     "share",
     "speech",

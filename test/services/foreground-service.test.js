@@ -5,6 +5,7 @@ import {
   Platform,
 } from "react-native";
 
+import { createLogger } from "../../src/services/logger";
 import { createForegroundService } from "../../src/services/foreground-service";
 
 const NOTIFICATION = { title: "Headnote", description: "Broadcasting" };
@@ -48,7 +49,10 @@ function setUpService(os) {
   jest.replaceProperty(Platform, "OS", os);
   mockNativeService();
   isForeground = true;
-  service = createForegroundService({ isForeground: () => isForeground });
+  service = createForegroundService(
+    { isForeground: () => isForeground },
+    createLogger(),
+  );
 }
 
 /** Resolves to "started", or to the message that start() rejected with. */

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
+import { createLogger } from "../../src/services/logger";
 import { createKeepAwakeService } from "../../src/services/keep-awake";
 
 jest.mock("expo-keep-awake");
@@ -22,7 +23,7 @@ beforeEach(() => {
       isWindowFlagSet = false;
     }
   });
-  keepAwake = createKeepAwakeService();
+  keepAwake = createKeepAwakeService(createLogger());
   keepAwake.setActive("broadcast", true);
 });
 

@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { DeviceEventEmitter, NativeModules } from "react-native";
 
+import { createLogger } from "../../src/services/logger";
 import { createNetworkService } from "../../src/services/network";
 
 const WIFI_DETAILS = { ipAddress: "192.168.1.5", subnet: "255.255.255.0" };
@@ -25,7 +26,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   global.fetch = jest.fn(async () => ({ status: 204 }));
   getCurrentState.mockResolvedValue(WIFI_STATE);
-  network = createNetworkService();
+  network = createNetworkService(createLogger());
   await network.getState();
 });
 

@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { createLogger } from "../../src/services/logger";
 import { createSpeechService } from "../../src/services/speech";
 import { createFakeSpeechRecognizer } from "../fakes/fake-speech-recognizer";
 
@@ -12,7 +13,7 @@ let speech;
 
 function setUpSpeech(platform) {
   recognizer = createFakeSpeechRecognizer({ permission: "granted" });
-  speech = createSpeechService(recognizer, platform);
+  speech = createSpeechService(recognizer, platform, createLogger());
 }
 
 /** Records each onTranscript argument in transcripts, and onEnd's in endEvents. */
@@ -303,3 +304,30 @@ it.each(["stop", "abort"])(
     ]);
   },
 );
+
+describe.each(["16.0", "17.1.1"])("on iOS %s", (version) => {
+  it.each([
+    ["Hi how are you", 2000, "See you", "Hi how are you See you"],
+    ["Thank you", 2000, "Thank", "Thank you Thank"],
+    ["こんにちは", 2000, "また", "こんにちはまた"],
+    [
+      "Hi how are you",
+      2000,
+      "Hi, how are you? See you",
+      "Hi, how are you? See you",
+    ],
+    ["twenty five", 300, "25", "25"],
+  ])(
+    "the partial %j, %i ms and %j give %j",
+    async (first, pauseMs, second, expected) => {
+      setUpSpeech({ OS: "ios", Version: version });
+      const session = await startListening();
+      recognizer.emitPartial(first);
+      await jest.advanceTimersByTimeAsync(pauseMs);
+
+      recognizer.emitPartial(second);
+
+      expect(session.transcripts.at(-1)).toBe(expected);
+    },
+  );
+});

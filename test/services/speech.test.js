@@ -1,3 +1,4 @@
+import { createLogger } from "../../src/services/logger";
 import { createSpeechService } from "../../src/services/speech";
 import { createFakeSpeechRecognizer } from "../fakes/fake-speech-recognizer";
 
@@ -7,7 +8,10 @@ const IOS = { OS: "ios", Version: "18.0" };
 
 function createSpeech(options, platform = ANDROID_13) {
   const recognizer = createFakeSpeechRecognizer(options);
-  return { recognizer, speech: createSpeechService(recognizer, platform) };
+  return {
+    recognizer,
+    speech: createSpeechService(recognizer, platform, createLogger()),
+  };
 }
 
 it.each([

@@ -1,5 +1,6 @@
 import { NativeModules } from "react-native";
 
+import { createClockService } from "../../src/services/clock";
 import { createUdpService } from "../../src/services/udp";
 
 const TARGET = { ip: "192.168.1.20", port: 9000 };
@@ -24,7 +25,21 @@ beforeEach(() => {
   // react-native-udp logs each bind and close in development.
   jest.spyOn(console, "log").mockImplementation(() => {});
   nativeModule.reset();
-  udp = createUdpService();
+  udp = createUdpService(createClockService());
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+it("times out a stalled send while setTimeout is frozen", async () => {
+  jest.spyOn(globalThis, "setTimeout").mockReturnValue(0);
+  nativeModule.stallNextCall("send");
+
+  const result = sendByte(1);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect((await result).message).toBe(
+    "UDP send to 192.168.1.20:9000 timed out after 1000 ms",
+  );
 });
 
 describe("sendDatagram", () => {
@@ -67,10 +82,10 @@ describe("sendDatagram", () => {
     expect(getSentBytes()).toEqual([1, 2, 3]);
   });
 
-  it("leaves no timer after a send", async () => {
+  it("releases the wake lock after a send", async () => {
     await sendByte(1);
 
-    expect(jest.getTimerCount()).toBe(0);
+    expect(NativeModules.RNBackgroundTimer.isWakeLockHeld).toBe(false);
   });
 
   it("does not send a datagram whose bind completes after the timeout", async () => {

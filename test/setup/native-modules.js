@@ -1,5 +1,6 @@
 import { NativeModules } from "react-native";
 
+import { createFakeTimerNativeModule } from "../fakes/fake-timer-native-module";
 import { createFakeUdpNativeModule } from "../fakes/fake-udp-native-module";
 
 // These libraries read their native module once, when they are imported.
@@ -20,10 +21,4 @@ NativeModules.RNBackgroundActions = {
   removeListeners: jest.fn(),
 };
 
-NativeModules.RNBackgroundTimer = {
-  start: jest.fn(),
-  stop: jest.fn(),
-  setTimeout: jest.fn(),
-  addListener: jest.fn(),
-  removeListeners: jest.fn(),
-};
+NativeModules.RNBackgroundTimer = createFakeTimerNativeModule();
