@@ -17,6 +17,7 @@ module.exports = {
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
   updates: { enabled: false },
+  experiments: { reactCompiler: true },
   // Each file nests its texts under "ios". A top-level key would also become an
   // Android string with no default, which fails lint in a release build.
   locales: Object.fromEntries(

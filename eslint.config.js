@@ -12,27 +12,57 @@ const ICON_BARREL_IMPORT = {
   message: "Import lucide-react-native/icons/<name>: the barrel adds 1.9 MB.",
 };
 
+// Packages that import no framework or native module.
+const DOMAIN_PACKAGES = [
+  "arabic-persian-reshaper",
+  "bidi-js",
+  "dns-packet",
+  "get-east-asian-width",
+  "get-video-id",
+  "ipaddr.js",
+  "joi",
+  "unicode-segmenter",
+];
+
+// Packages that render or hold state, and reach no device capability.
+const FRAMEWORK_PACKAGES = [
+  "@expo-google-fonts/inria-sans",
+  "@react-native-community/slider",
+  "@reduxjs/toolkit",
+  "expo-font",
+  "expo-linear-gradient",
+  "expo-router",
+  "expo-splash-screen",
+  "expo-status-bar",
+  "i18next",
+  "lucide-react-native",
+  "nativewind",
+  "react",
+  "react-i18next",
+  "react-native",
+  "react-native-gesture-handler",
+  "react-native-keyboard-controller",
+  "react-native-reanimated",
+  "react-native-reorderable-list",
+  "react-native-safe-area-context",
+  "react-native-svg",
+  "react-native-uuid",
+  "react-redux",
+  "redux-persist",
+];
+
+/** Returns a regex for every package but `allowedPackages`, so a new one is restricted. */
+function matchOtherPackages(allowedPackages) {
+  return `^(?!\\.|(${allowedPackages.join("|")})(/|$))`;
+}
+
 const DEVICE_IMPORTS = {
-  group: [
-    "**/services/*",
-    "@react-native-async-storage/async-storage",
-    "@react-native-community/netinfo",
-    "expo/fetch",
-    "expo-brightness",
-    "expo-clipboard",
-    "expo-haptics",
-    "expo-keep-awake",
-    "expo-localization",
-    "expo-sharing",
-    "expo-speech-recognition",
-    "react-native-background-actions",
-    "react-native-udp",
-  ],
+  regex: `/services/|${matchOtherPackages([...DOMAIN_PACKAGES, ...FRAMEWORK_PACKAGES])}`,
   message: "Use device capabilities through the services object.",
 };
 
 const FRAMEWORK_IMPORTS = {
-  group: ["react", "react-*", "expo", "expo-*", "@reduxjs/*", "**/redux/**"],
+  regex: `/(components|hooks|redux)/|${matchOtherPackages(DOMAIN_PACKAGES)}`,
   message: "Domain modules must not import React, Redux or a native module.",
 };
 
@@ -74,7 +104,7 @@ module.exports = defineConfig([
   restrictImports(["app/**", "src/**"], [DEVICE_IMPORTS]),
   restrictImports(["index.js", "src/services/**"], []),
   restrictImports(
-    ["src/{api,chatbox,dictation,network,osc,video}/**"],
+    ["src/{api,chatbox,dictation,network,osc,utils,video}/**"],
     [DEVICE_IMPORTS, FRAMEWORK_IMPORTS],
   ),
   {

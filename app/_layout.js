@@ -1,7 +1,6 @@
 import { Stack } from "expo-router";
 import { useSelector } from "react-redux";
 
-import { Toast } from "../src/components/toast";
 import { useThemeColors } from "../src/contexts/theme-context";
 import { selectIsForeverOn } from "../src/redux/slices/status-slice";
 import { selectHasActiveTarget } from "../src/redux/slices/targets-slice";
@@ -13,25 +12,27 @@ export default function RootLayout() {
   const hasActiveTarget = useSelector(selectHasActiveTarget);
   const isForeverOn = useSelector(selectIsForeverOn);
   return (
-    <>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: colors.background },
-        }}
-      >
-        <Stack.Protected guard={hasActiveTarget}>
-          <Stack.Screen name="(tabs)" />
-        </Stack.Protected>
-        <Stack.Screen name="connect" />
-        <Stack.Protected guard={isForeverOn}>
-          <Stack.Screen
-            name="dim"
-            options={{ animation: "fade", gestureEnabled: false }}
-          />
-        </Stack.Protected>
-      </Stack>
-      <Toast />
-    </>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    >
+      <Stack.Protected guard={hasActiveTarget}>
+        <Stack.Screen name="(tabs)" />
+      </Stack.Protected>
+      {/* A route that is not admitted leads to the first one that is. */}
+      <Stack.Screen name="connect" />
+      <Stack.Protected guard={hasActiveTarget}>
+        <Stack.Screen name="phrases" />
+        <Stack.Screen name="test-connection" />
+      </Stack.Protected>
+      <Stack.Protected guard={isForeverOn}>
+        <Stack.Screen
+          name="dim"
+          options={{ animation: "fade", gestureEnabled: false }}
+        />
+      </Stack.Protected>
+    </Stack>
   );
 }

@@ -11,7 +11,7 @@ document.addEventListener(
 );
 
 // React Native Web ignores submitBehavior, so Enter would add a line to the
-// message. Send is the last button in the message box.
+// message. Send follows the input's frame.
 document.addEventListener(
   "keydown",
   (event) => {
@@ -19,7 +19,7 @@ document.addEventListener(
       event.key === "Enter" && !event.shiftKey && !event.isComposing;
     if (isPlainEnter && event.target.matches("textarea[enterkeyhint=send]")) {
       event.preventDefault();
-      event.target.parentElement.querySelector("button:last-of-type").click();
+      event.target.parentElement.nextElementSibling.click();
     }
   },
   { capture: true },

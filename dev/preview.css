@@ -17,6 +17,30 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone draws no focus ring: the input's frame shows the focus. */
+#root :is(input, textarea) {
+  outline: none;
+}
+
+/* A browser would let the Tab key into hidden tabs and decorative switches. */
+#root [aria-hidden="true"] :is(button, input, textarea, [tabindex="0"]) {
+  visibility: hidden;
+}
+
+/* React Native Web draws a small Switch, and ignores thumbColor while it is on. */
+#root div:has(> input[role="switch"]) {
+  zoom: 1.2;
+
+  > div:first-child {
+    height: 100%;
+  }
+
+  > div:nth-child(2) {
+    background: white !important;
+    scale: 0.8;
+  }
+}
+
 @media (min-width: 800px) {
   html {
     display: flex;

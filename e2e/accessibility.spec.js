@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
-import { test } from "./fixtures";
+import { connectToListener, getControl, test } from "./fixtures";
 import { visitScreenStates } from "./screen-states";
 
 async function findSeriousViolations(page) {
@@ -29,3 +29,15 @@ for (const colorScheme of ["dark", "light"]) {
     );
   });
 }
+
+test("has no serious axe violation after switching tabs with Chat empty", async ({
+  page,
+  listener,
+}) => {
+  await connectToListener({ page, listener });
+
+  for (const tabName of ["Status", "Video", "Chat"]) {
+    await getControl(page, "tab", tabName).click();
+    expect.soft(await findSeriousViolations(page), tabName).toEqual([]);
+  }
+});

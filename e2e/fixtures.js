@@ -17,6 +17,21 @@ export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true });
 }
 
+/** The relay delivers to `listener` on loopback, whatever the IP is. */
+export async function connectToListener({ page, listener }) {
+  await page.goto("/");
+  await getControl(page, "textbox", "IP address").fill("192.168.1.20");
+  await getControl(page, "textbox", "Port").fill(String(listener.port));
+  await getControl(page, "button", "Connect").click();
+  await getControl(page, "tab", "Chat").waitFor();
+  await waitForTapGuard(page);
+}
+
+export async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 export function getResolverUrl(page, path) {
   const { resolverPort } = getServerPorts(Number(new URL(page.url()).port));
   return `http://127.0.0.1:${resolverPort}${path}`;
@@ -26,4 +41,9 @@ export function getResolverUrl(page, path) {
 export async function simulateCondition(page, name, isActive = true) {
   await getControl(page, "checkbox", `Simulate ${name}`).setChecked(isActive);
   await page.evaluate(() => window.scrollTo(0, 0));
+}
+
+/** Lets the double tap guard of the last press expire. */
+export function waitForTapGuard(page) {
+  return page.waitForTimeout(400);
 }

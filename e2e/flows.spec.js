@@ -1,19 +1,16 @@
 import { expect } from "@playwright/test";
 
+import { createMessageRecord } from "../test/fixtures/records";
 import {
+  connectToListener,
+  getCenter,
   getControl,
   getResolverUrl,
   simulateCondition,
   test,
 } from "./fixtures";
 
-test.beforeEach(async ({ page, listener }) => {
-  await page.goto("/");
-  await getControl(page, "textbox", "IP address").fill("127.0.0.1");
-  await getControl(page, "textbox", "Port").fill(String(listener.port));
-  await getControl(page, "button", "Connect").click();
-  await getControl(page, "tab", "Chat").waitFor();
-});
+test.beforeEach(connectToListener);
 
 test("sends a typed message over real UDP", async ({ page, listener }) => {
   await getControl(page, "textbox", "Message").pressSequentially("hello");
@@ -69,11 +66,61 @@ test("resumes a broadcast when Wi-Fi returns", async ({ page, listener }) => {
   await getControl(page, "textbox", "Status text").fill("AFK");
   await getControl(page, "button", "Start").click();
   await simulateCondition(page, "Wi-Fi off");
-  await getControl(page, "textbox", "Status text").fill("Back");
+  // Longer than the interval, so that a broadcast that did not pause would refresh.
+  await page.waitForTimeout(5500);
+  expect(listener.getTexts()).toEqual(["AFK"]);
 
   await simulateCondition(page, "Wi-Fi off", false);
 
-  await expect.poll(listener.getTexts).toContain("Back");
+  await expect.poll(listener.getTexts).toEqual(["AFK", "AFK"]);
+});
+
+test("reorders a phrase with a real drag", async ({ page }) => {
+  await page.goto("/edit-phrases");
+  const start = await getCenter(getControl(page, "button", "Hi!"));
+  const end = await getCenter(getControl(page, "button", "No"));
+  const handleX = 38;
+
+  await page.mouse.move(handleX, start.y);
+  await page.mouse.down();
+  await page.waitForTimeout(300);
+  await page.mouse.move(handleX, end.y + 15, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(page.getByRole("button", { name: /^(Hi!|Yes|No)$/ })).toHaveText(
+    ["Yes", "No", "Hi!"],
+  );
+});
+
+test("inserts a placeholder at the cursor", async ({ page }) => {
+  await getControl(page, "tab", "Status").click();
+  const input = getControl(page, "textbox", "Status text");
+  await input.pressSequentially("()");
+  await input.press("ArrowLeft");
+
+  await getControl(page, "button", "Insert").click();
+  await getControl(page, "button", "Time of day").click();
+
+  await expect(input).toHaveValue("({time})");
+});
+
+test("has no blank row at the end of a full history", async ({ page }) => {
+  const items = Array.from({ length: 50 }, (_, index) =>
+    createMessageRecord(`row ${index + 1}`),
+  );
+  await page.addInitScript(
+    (value) => localStorage.setItem("headnote:messages", value),
+    JSON.stringify({ items, _persist: { version: 1 } }),
+  );
+  await page.reload();
+  await page.getByText("row 1", { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByText("row 50")).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+
+  await expect(page.getByText("row 44")).toBeInViewport();
 });
 
 test("sends a link that the resolver stand-in resolved", async ({

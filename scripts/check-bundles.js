@@ -7,6 +7,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "..", "dist");
 // Source paths are relative to the repository root.
 const TOOLING_SOURCE_PATTERN = /^\/(bench|dev|e2e|test)\//;
 const APP_ROOT_SOURCE = "/src/app-root.js";
+const MAX_BUNDLE_BYTES = 5_000_000;
 
 function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, "utf8"));
@@ -30,6 +31,11 @@ function checkBundle(platform, bundlePath) {
     );
   }
   const { size } = fs.statSync(bundlePath);
+  if (size > MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `The ${platform} bundle has ${size} bytes, over the limit of ${MAX_BUNDLE_BYTES}`,
+    );
+  }
   console.log(`${platform}: ${size} bytes, no development or test file`);
 }
 

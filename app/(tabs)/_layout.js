@@ -6,37 +6,41 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { StorageBanner } from "../../src/components/banners/storage-banner";
-import { TimerResetBanner } from "../../src/components/banners/timer-reset-banner";
-import { WifiBanner } from "../../src/components/banners/wifi-banner";
 import { PillTabBar } from "../../src/components/navigation/pill-tab-bar";
 import { TargetHeader } from "../../src/components/navigation/target-header";
 import { Screen } from "../../src/components/screen";
 import { useThemeColors } from "../../src/contexts/theme-context";
-import { selectActiveTarget } from "../../src/redux/slices/targets-slice";
+import { useIsShortScreen } from "../../src/hooks/use-is-short-screen";
+import {
+  selectActiveTarget,
+  selectHasActiveTarget,
+} from "../../src/redux/slices/targets-slice";
 
 function renderTabBar(tabBarProps) {
   return (
-    <View className="gap-2 px-4 pb-2">
+    <View className="px-4 pb-2">
       <PillTabBar {...tabBarProps} />
-      <WifiBanner />
-      <StorageBanner />
-      <TimerResetBanner />
     </View>
   );
+}
+
+function TabsHeader() {
+  const target = useSelector(selectActiveTarget);
+  const isShortScreen = useIsShortScreen();
+  return target && !isShortScreen && <TargetHeader target={target} />;
 }
 
 export default function TabsLayout() {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const target = useSelector(selectActiveTarget);
+  const hasActiveTarget = useSelector(selectHasActiveTarget);
   // The root layout removes this route once the active target is deleted.
-  if (!target) {
+  if (!hasActiveTarget) {
     return null;
   }
   return (
     <Screen>
-      <TargetHeader target={target} />
+      <TabsHeader />
       <TopTabs
         tabBar={renderTabBar}
         screenListeners={{ blur: () => Keyboard.dismiss() }}

@@ -59,8 +59,8 @@ export function createStandInServices(conditions) {
     share: { consumeSharedText: () => null },
     system: {
       appVersion: packageJson.version,
-      platformName: "preview",
-      platformVersion: navigator.userAgent,
+      platformName: "browser",
+      platformVersion: "preview",
       openSettings() {},
       setColorScheme() {},
     },

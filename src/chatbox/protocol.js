@@ -10,3 +10,6 @@ export const WIDE_CHARACTERS_PER_LINE = 15;
 
 /** The game skips messages that arrive less than about 1,000 ms apart. */
 export const MIN_SEND_INTERVAL_MS = 1500;
+
+/** Undocumented: narrows the bubble's background. It counts toward the length. */
+export const SLIM_BUBBLE_SUFFIX = "\u0003\u001f";

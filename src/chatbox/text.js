@@ -68,13 +68,3 @@ export function truncateEnd(text, maxLength) {
   );
   return truncateAt(endIndex ?? 0);
 }
-
-/** Keeps the last graphemes of `text` that fit in `maxLength`. */
-export function truncateStart(text, maxLength) {
-  for (const { index } of graphemeSegments(text)) {
-    if (text.length - index <= maxLength) {
-      return text.slice(index);
-    }
-  }
-  return "";
-}

@@ -3,25 +3,25 @@ const IDLE_TIMEOUT_MS = 3000;
 const REPEAT_INTERVAL_MS = 2000;
 
 export function createTypingIndicator(sendTypingState) {
-  let lastShownAt = null;
+  let lastShownAtMs = null;
   let idleTimeoutId;
 
   function hide() {
     clearTimeout(idleTimeoutId);
-    lastShownAt = null;
+    lastShownAtMs = null;
     sendTypingState(false);
   }
 
   function hideIfShown() {
-    if (lastShownAt !== null) {
+    if (lastShownAtMs !== null) {
       hide();
     }
   }
 
   function handleKeystroke() {
-    const now = performance.now();
-    if (lastShownAt === null || now - lastShownAt >= REPEAT_INTERVAL_MS) {
-      lastShownAt = now;
+    const nowMs = performance.now();
+    if (lastShownAtMs === null || nowMs - lastShownAtMs >= REPEAT_INTERVAL_MS) {
+      lastShownAtMs = nowMs;
       sendTypingState(true);
     }
     clearTimeout(idleTimeoutId);

@@ -1,4 +1,7 @@
+import { useContext } from "react";
 import { Text } from "react-native";
+
+import { LargeTextContext } from "../contexts/large-text-context";
 
 // Tailwind finds class names by scanning the source, so each is written in full.
 const VARIANT_CLASSES = {
@@ -10,7 +13,19 @@ const VARIANT_CLASSES = {
   body: "font-sans text-body",
   control: "font-sans-bold text-control",
   caption: "font-sans text-caption",
+  // A caption that large text does not enlarge.
+  hint: "font-sans text-caption",
   label: "font-sans-bold text-label uppercase tracking-[0.6px]",
+};
+
+const LARGE_VARIANT_CLASSES = {
+  ...VARIANT_CLASSES,
+  heading: "font-sans-bold text-title",
+  large: "font-sans text-headline",
+  strong: "font-sans-bold text-title",
+  body: "font-sans text-title",
+  control: "font-sans-bold text-large",
+  caption: "font-sans text-large",
 };
 
 const COLOR_CLASSES = {
@@ -30,9 +45,12 @@ export function AppText({
   className = "",
   ...textProps
 }) {
+  const variantClasses = useContext(LargeTextContext)
+    ? LARGE_VARIANT_CLASSES
+    : VARIANT_CLASSES;
   return (
     <Text
-      className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
+      className={`${variantClasses[variant]} ${COLOR_CLASSES[color]} ${className}`}
       {...textProps}
     />
   );

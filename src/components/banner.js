@@ -21,7 +21,7 @@ export function Banner({ tone, icon, text, children }) {
   useAnnouncement(text);
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-end gap-x-5 rounded-2xl px-4 ${TONE_CLASSES[tone]}`}
+      className={`my-1 flex-row flex-wrap items-center justify-end gap-x-5 rounded-2xl px-4 ${TONE_CLASSES[tone]}`}
     >
       <View className="grow basis-[160px] flex-row items-center gap-2.5 py-2.5">
         {icon ? (
@@ -33,7 +33,11 @@ export function Banner({ tone, icon, text, children }) {
           {text}
         </AppText>
       </View>
-      {children}
+      {children && (
+        <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-5">
+          {children}
+        </View>
+      )}
     </View>
   );
 }

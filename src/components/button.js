@@ -1,8 +1,5 @@
-import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet } from "react-native";
-
-import { useThemeColors } from "../contexts/theme-context";
 import { AppText } from "./app-text";
+import { GradientFill } from "./gradient-fill";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
@@ -12,37 +9,34 @@ const VARIANTS = {
   danger: { color: "danger", borderClass: "border border-danger" },
 };
 
+/** A main action, guarded against a double tap unless `isGuarded` is false. */
 export function Button({
   label,
   icon,
   variant = "primary",
-  isPill = false,
-  disabled,
-  onPress,
+  isIconOnly = false,
+  className = "",
+  ...touchableProps
 }) {
-  const colors = useThemeColors();
   const { color, borderClass } = VARIANTS[variant];
-  const shapeClass = isPill ? "rounded-full py-2.5" : "rounded-2xl py-3";
+  const sizeClass = isIconOnly ? "h-[52px] w-[52px]" : "px-3 py-3";
   return (
     <Touchable
+      isGuarded
       label={label}
-      disabled={disabled}
-      onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 overflow-hidden px-4 ${shapeClass} ${borderClass}`}
+      className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl ${sizeClass} ${borderClass} ${className}`}
+      {...touchableProps}
     >
       {variant === "primary" && (
-        <LinearGradient
-          colors={[colors.primary, colors["primary-dark"]]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
-        />
+        <GradientFill from="primary" to="primary-dark" />
       )}
-      {icon && <Icon icon={icon} color={color} size={18} />}
+      {icon && <Icon icon={icon} color={color} size={isIconOnly ? 22 : 18} />}
       {/* White on the primary fill meets WCAG AA only as large bold text. */}
-      <AppText variant="heading" color={color} className="shrink text-center">
-        {label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText variant="heading" color={color} className="shrink text-center">
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

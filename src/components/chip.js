@@ -4,7 +4,9 @@ import { Touchable } from "./touchable";
 
 export function Chip({
   label,
+  text = label,
   icon,
+  iconColor,
   isSelected = false,
   className = "",
   ...touchableProps
@@ -19,9 +21,9 @@ export function Chip({
       className={`flex-row items-center justify-center gap-2 rounded-full border px-4 ${fillClass} ${className}`}
       {...touchableProps}
     >
-      {icon && <Icon icon={icon} color={color} size={18} />}
+      {icon && <Icon icon={icon} color={iconColor ?? color} size={18} />}
       <AppText color={color} numberOfLines={1} className="shrink">
-        {label}
+        {text}
       </AppText>
     </Touchable>
   );

@@ -10,6 +10,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   confirmVariant,
+  cancelLabel,
   onConfirm,
   onClose,
 }) {
@@ -30,7 +31,7 @@ export function ConfirmDialog({
         />
         <Button
           variant="secondary"
-          label={t("common.cancel")}
+          label={cancelLabel ?? t("common.cancel")}
           onPress={onClose}
         />
       </ScrollView>

@@ -3,10 +3,7 @@ import { Touchable } from "./touchable";
 
 const VARIANTS = {
   surface: { color: "foreground", backgroundClass: "bg-surface" },
-  outlined: {
-    color: "foreground",
-    backgroundClass: "border border-border bg-surface",
-  },
+  ghost: { color: "foreground", backgroundClass: "" },
   accent: {
     color: "accent",
     backgroundClass: "border border-border bg-surface",

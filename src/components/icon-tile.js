@@ -2,12 +2,14 @@ import { View } from "react-native";
 
 import { Icon } from "./icon";
 
-const TINT_CLASSES = {
+export const TINT_CLASSES = {
   cyan: "bg-cyan-tint",
   green: "bg-green-tint",
   amber: "bg-amber-tint",
   violet: "bg-violet-tint",
   rose: "bg-rose-tint",
+  pink: "bg-pink-tint",
+  blue: "bg-blue-tint",
 };
 
 export function IconTile({ icon, tint }) {

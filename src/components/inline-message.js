@@ -20,17 +20,18 @@ export function InlineMessage({
   tone = "muted",
   icon = TONE_ICONS[tone],
   text,
+  className = "",
 }) {
   const isAnnounced = tone !== "muted";
   useAnnouncement(isAnnounced ? text : null);
   return (
-    <View className="flex-row gap-2 px-1">
+    <View className={`flex-row gap-2 px-1 ${className}`}>
       <View className="pt-px">
         <Icon icon={icon} color={tone} size={16} />
       </View>
       <AppText
         role={isAnnounced ? "alert" : undefined}
-        variant="caption"
+        variant="hint"
         color={tone}
         className="flex-1"
       >

@@ -3,9 +3,6 @@ import { TextInput, View } from "react-native";
 
 import { useThemeColors } from "../contexts/theme-context";
 
-// The frame's border shows the focus instead.
-const NO_OUTLINE_STYLE = { outlineStyle: "solid", outlineWidth: 0 };
-
 /** A text input and its `children` inside a border that shows focus and errors. */
 export function InputFrame({
   label,
@@ -35,8 +32,7 @@ export function InputFrame({
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
-        className={`max-h-40 font-sans text-foreground ${inputClassName}`}
-        style={NO_OUTLINE_STYLE}
+        className={`font-sans text-foreground ${inputClassName}`}
         {...inputProps}
       />
       {children}

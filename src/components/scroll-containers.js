@@ -1,12 +1,13 @@
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-// Keeps the buttons or the error below a focused field above the keyboard.
+// Keeps a focused field and its error above the dock.
 const KEYBOARD_OFFSET = 120;
 
 // Plain styles, because NativeWind does not style KeyboardAwareScrollView.
-const SCROLL_PROPS = {
+export const SCROLL_PROPS = {
   keyboardShouldPersistTaps: "handled",
+  style: { flex: 1 },
   contentContainerStyle: {
     gap: 12,
     paddingHorizontal: 16,
@@ -19,19 +20,28 @@ function renderScrollView(props) {
   return <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} {...props} />;
 }
 
+// KeyboardAwareScrollView's own wrapper is as tall as its content, and would
+// shrink the dock. Both containers therefore add a wrapper with no base height.
+
 export function ScreenScrollView(props) {
-  return renderScrollView({ ...SCROLL_PROPS, ...props });
+  return (
+    <View className="flex-1">
+      {renderScrollView({ ...SCROLL_PROPS, ...props })}
+    </View>
+  );
 }
 
 /** A list of records that have an `id`, below a header that holds the screen's form. */
 export function ScreenList(props) {
   return (
-    <FlatList
-      {...SCROLL_PROPS}
-      renderScrollComponent={renderScrollView}
-      // On Android, clipping detaches the header and its field loses focus.
-      removeClippedSubviews={false}
-      {...props}
-    />
+    <View className="flex-1">
+      <FlatList
+        {...SCROLL_PROPS}
+        renderScrollComponent={renderScrollView}
+        // On Android, clipping detaches the header and its field loses focus.
+        removeClippedSubviews={false}
+        {...props}
+      />
+    </View>
   );
 }

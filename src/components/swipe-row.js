@@ -1,60 +1,35 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { Icon } from "./icon";
-import { Touchable } from "./touchable";
+import { MenuTouchable } from "./menu-touchable";
+import { SwipeToDelete } from "./swipe-to-delete";
 
-const DELETE_THRESHOLD = 80;
-
-function renderDeleteBackground() {
-  return (
-    <View className="flex-1 flex-row items-center justify-between rounded-2xl bg-rose-tint px-6">
-      <Icon icon={Trash2} color="danger" />
-      <Icon icon={Trash2} color="danger" />
-    </View>
-  );
-}
-
-/**
- * A pressable list row that a swipe in either direction deletes. Screen readers
- * get a delete action. `action` is a separate control at the row's end.
- */
+/** A list row that a swipe or its menu deletes. `button` is a control at its end. */
 export function SwipeRow({
-  label,
-  hint,
+  actions,
   canDelete,
-  onPress,
   onDelete,
-  action,
-  children,
+  button,
+  ...touchableProps
 }) {
   const { t } = useTranslation();
+  const deleteAction = {
+    label: t("common.delete"),
+    icon: Trash2,
+    color: "danger",
+    onPress: onDelete,
+  };
   return (
-    <ReanimatedSwipeable
-      enabled={canDelete}
-      leftThreshold={DELETE_THRESHOLD}
-      rightThreshold={DELETE_THRESHOLD}
-      renderLeftActions={renderDeleteBackground}
-      renderRightActions={renderDeleteBackground}
-      onSwipeableWillOpen={onDelete}
-    >
+    <SwipeToDelete isEnabled={canDelete} onDelete={onDelete}>
       <View className="flex-row items-center gap-3 rounded-2xl bg-surface pr-4">
-        <Touchable
-          label={label}
-          accessibilityHint={hint}
-          accessibilityActions={
-            canDelete ? [{ name: "delete", label: t("common.delete") }] : []
-          }
-          onAccessibilityAction={onDelete}
-          onPress={onPress}
+        <MenuTouchable
+          actions={canDelete ? [...actions, deleteAction] : actions}
           className="flex-1 pl-4"
-        >
-          {children}
-        </Touchable>
-        {action}
+          {...touchableProps}
+        />
+        {button}
       </View>
-    </ReanimatedSwipeable>
+    </SwipeToDelete>
   );
 }

@@ -1,25 +1,27 @@
 import { View } from "react-native";
 
 import { Row } from "./row";
-import { Touchable } from "./touchable";
+import { SwitchControl } from "./switch-control";
 
-/** The whole row is the switch, so it can be hit while wearing a headset. */
-export function SwitchRow({ isOn, onChange, disabled, ...rowProps }) {
-  const trackClass = isOn ? "items-end bg-primary" : "items-start bg-track";
+export function SwitchRow({
+  isOn,
+  onChange,
+  disabled,
+  isGuarded,
+  ...rowProps
+}) {
   return (
-    <Touchable
-      role="switch"
+    <SwitchControl
       label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
-      aria-checked={isOn}
+      isOn={isOn}
       disabled={disabled}
-      onPress={() => onChange(!isOn)}
+      isGuarded={isGuarded}
+      onChange={onChange}
     >
-      <Row {...rowProps}>
-        <View className={`w-[50px] rounded-full p-[3px] ${trackClass}`}>
-          <View className="h-6 w-6 rounded-full bg-on-primary" />
-        </View>
-      </Row>
-    </Touchable>
+      <View className="flex-1">
+        <Row {...rowProps} />
+      </View>
+    </SwitchControl>
   );
 }

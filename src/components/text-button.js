@@ -6,14 +6,12 @@ export function TextButton({
   label,
   accessibleName = label,
   icon,
-  disabled,
-  onPress,
+  ...touchableProps
 }) {
   return (
     <Touchable
       label={accessibleName}
-      disabled={disabled}
-      onPress={onPress}
+      {...touchableProps}
       className="max-w-full flex-row items-center justify-center gap-1.5"
     >
       {icon && <Icon icon={icon} color="accent" size={18} />}

@@ -26,7 +26,7 @@ export function TextField({
         hasError={hasError}
         className="flex-row items-center gap-3 rounded-2xl pr-4"
         // No line height: iOS misaligns single-line input text that has one.
-        inputClassName="min-h-12 min-w-0 flex-1 py-3.5 pl-4 text-[16px]"
+        inputClassName="max-h-24 min-h-12 min-w-0 flex-1 py-3.5 pl-4 text-[16px]"
         {...inputProps}
       />
       {error && <InlineMessage tone="danger" text={error} />}

@@ -33,6 +33,7 @@ export const SendKind = {
   MESSAGE: "message",
   LINK: "link",
   CLEAR: "clear",
+  TEST: "test",
   STATUS_START: "statusStart",
   CHUNK: "chunk",
   LIVE_TEXT: "liveText",
@@ -50,4 +51,36 @@ export const ForegroundServiceState = {
   STARTING: "starting",
   RUNNING: "running",
   REFUSED: "refused",
+};
+
+/** What a broadcast is doing, as the screens name it. */
+export const BroadcastActivity = {
+  STOPPED: "stopped",
+  SENDING: "sending",
+  NO_WIFI: "noWifi",
+  IN_BACKGROUND: "inBackground",
+  FAILING: "failing",
+  EMPTY: "empty",
+  WAITING_FOR_LINK: "waitingForLink",
+  WAITING_FOR_CHUNKS: "waitingForChunks",
+};
+
+export const LiveTypingState = {
+  OFF: "off",
+  ACTIVE: "active",
+  WAITING: "waiting",
+  FAILING: "failing",
+  PAUSED: "paused",
+};
+
+export const DictationPhase = {
+  IDLE: "idle",
+  STARTING: "starting",
+  LISTENING: "listening",
+};
+
+export const StorageProblem = {
+  CORRUPT: "corrupt",
+  DISABLED: "disabled",
+  WRITE_FAILED: "writeFailed",
 };

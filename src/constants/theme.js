@@ -13,6 +13,8 @@ const SHARED_COLORS = {
   amber: "#f59e0b",
   violet: "#8b5cf6",
   rose: "#f43f5e",
+  pink: "#d946ef",
+  blue: "#3b82f6",
 };
 
 const TINTED_COLOR_NAMES = [
@@ -22,6 +24,8 @@ const TINTED_COLOR_NAMES = [
   "amber",
   "violet",
   "rose",
+  "pink",
+  "blue",
 ];
 const TINT_ALPHA_HEX = "2e";
 

@@ -4,14 +4,15 @@ import { useCallback } from "react";
 import { useServices } from "../contexts/services-context";
 import { useSetting } from "./use-setting";
 
-export function useChatKeepAwake() {
+/** Each screen has its own `tag`, so that one's blur cannot release another's focus. */
+export function useChatKeepAwake(tag) {
   const { keepAwake } = useServices();
   const [keepChatAwake] = useSetting("keepChatAwake");
 
   useFocusEffect(
     useCallback(() => {
-      keepAwake.setActive("chat", keepChatAwake);
-      return () => keepAwake.setActive("chat", false);
-    }, [keepAwake, keepChatAwake]),
+      keepAwake.setActive(tag, keepChatAwake);
+      return () => keepAwake.setActive(tag, false);
+    }, [keepAwake, keepChatAwake, tag]),
   );
 }

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { DictationPhase } from "../constants/states";
 import { useServices } from "../contexts/services-context";
 import { findNearestLocale } from "../lang/find-nearest-locale";
 import { transcriptAppended } from "../redux/slices/draft-slice";
@@ -9,7 +10,7 @@ import { toastShown } from "../redux/slices/toast-slice";
 import { useSetting } from "./use-setting";
 import { useSpeechPermission } from "./use-speech-permission";
 
-/** Dictates into the draft. `phase` is "idle", "starting" or "listening". */
+/** Dictates into the draft. */
 export function useDictation() {
   const { speech, appState, locale } = useServices();
   const dispatch = useDispatch();
@@ -17,7 +18,7 @@ export function useDictation() {
   const [localeSetting] = useSetting("dictationLocale");
   const { isDenied, requestPermission } = useSpeechPermission();
   const [isAvailable] = useState(() => speech.isAvailable());
-  const [phase, setPhase] = useState("idle");
+  const [phase, setPhase] = useState(DictationPhase.IDLE);
   const [transcript, setTranscript] = useState("");
   const [errorCode, setErrorCode] = useState(null);
   const sessionRef = useRef(null);
@@ -50,7 +51,7 @@ export function useDictation() {
   }
 
   function handleEnd(result) {
-    setPhase("idle");
+    setPhase(DictationPhase.IDLE);
     setTranscript("");
     setErrorCode(result.errorCode);
     if (result.transcript !== "") {
@@ -59,15 +60,15 @@ export function useDictation() {
   }
 
   async function start() {
-    setPhase("starting");
+    setPhase(DictationPhase.STARTING);
     setErrorCode(null);
     const isGranted = await requestPermission();
     const dictationLocale = await getDictationLocale();
     if (!isGranted || !navigation.isFocused()) {
-      setPhase("idle");
+      setPhase(DictationPhase.IDLE);
       return;
     }
-    setPhase("listening");
+    setPhase(DictationPhase.LISTENING);
     sessionRef.current = speech.startSession({
       locale: dictationLocale,
       onTranscript: setTranscript,
@@ -90,5 +91,6 @@ export function useDictation() {
     start,
     stop: () => sessionRef.current.stop(),
     downloadModel,
+    dismissError: () => setErrorCode(null),
   };
 }

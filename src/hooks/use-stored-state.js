@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { logStorageError } from "../redux/persistence/log-storage-error";
 import { readStoredState } from "../redux/persistence/read-stored-state";
 
 const SLOW_READ_TIMEOUT_MS = 10_000;
@@ -8,7 +9,7 @@ const SLOW_READ_TIMEOUT_MS = 10_000;
  * Reads the stored state. `storedState` is undefined until a read succeeds, and
  * null after `skipRead`. A slow read is reported as failed, but can still finish.
  */
-export function useStoredState(storage) {
+export function useStoredState(services) {
   const [storedState, setStoredState] = useState(undefined);
   const [hasFailed, setHasFailed] = useState(false);
   const [attemptCount, setAttemptCount] = useState(1);
@@ -22,15 +23,20 @@ export function useStoredState(storage) {
       () => setHasFailed(true),
       SLOW_READ_TIMEOUT_MS,
     );
-    readStoredState(storage).then(
+    readStoredState(services).then(
       (state) => isCurrent && setStoredState(state),
-      () => isCurrent && setHasFailed(true),
+      (error) => {
+        logStorageError(services.logger, "read", error);
+        if (isCurrent) {
+          setHasFailed(true);
+        }
+      },
     );
     return () => {
       isCurrent = false;
       clearTimeout(timeoutId);
     };
-  }, [storage, storedState, attemptCount]);
+  }, [services, storedState, attemptCount]);
 
   return {
     storedState,

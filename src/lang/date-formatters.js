@@ -18,8 +18,8 @@ export function createDateFormatters(locale, uses24HourClock) {
 }
 
 /** Returns "today", "yesterday" or null, by the phone's calendar. */
-export function getRelativeDay(date, now = Date.now()) {
-  const day = new Date(now);
+export function getRelativeDay(date, currentEpochMs) {
+  const day = new Date(currentEpochMs);
   if (date.toDateString() === day.toDateString()) {
     return "today";
   }

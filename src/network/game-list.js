@@ -31,3 +31,8 @@ export function updateGameList(games, { bytes, ip }, network) {
     ? [...otherGames, { name, ip, port }]
     : games;
 }
+
+/** Omits the port if it is the default. */
+export function formatGameAddress({ ip, port }) {
+  return port === DEFAULT_OSC_PORT ? ip : `${ip}:${port}`;
+}

@@ -31,7 +31,7 @@ function parseIpv4(host) {
   const { error } = ipSchema.validate(ip);
   if (error) {
     const [{ type }] = error.details;
-    return { error: type === "ip.notUnicast" ? "notUnicast" : "range" };
+    return { error: type === "any.invalid" ? "notUnicast" : "range" };
   }
   return { ip };
 }
@@ -60,7 +60,13 @@ function parseIpField(text) {
   return port ? { ip, port } : { error: "embeddedPort" };
 }
 
-function parseLabelField(text) {
+/** Returns `{ ip, port }` if the IP field holds a valid `ip:port`, or null. */
+export function parseAddressWithPort(text) {
+  const { ip, port } = parseIpField(text);
+  return port ? { ip, port } : null;
+}
+
+export function parseLabelField(text) {
   if (isOversized(text)) {
     return { error: "oversized" };
   }

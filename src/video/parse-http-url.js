@@ -14,3 +14,7 @@ export function omitParameters({ search }, namePattern) {
     .split("&")
     .filter((pair) => pair !== "" && !namePattern.test(pair.split("=")[0]));
 }
+
+export function isCleartextUrl(url) {
+  return /^http:/i.test(url);
+}

@@ -21,16 +21,24 @@ it("check 5: puts dictated text in the box and sends nothing", async () => {
   expect(listener.packets).toEqual(packetsAtLaunch);
 });
 
-it("check 6: disables the mic with a hint after a denial, and still sends typed text", async () => {
-  const { listener } = await renderApp({
-    recognizerOptions: { permissionAnswer: "denied" },
+describe("check 6", () => {
+  let listener;
+
+  beforeEach(async () => {
+    ({ listener } = await renderApp({
+      recognizerOptions: { permissionAnswer: "denied" },
+    }));
+    await pressButton("Start dictation");
+    await fillField("Message", "hello");
+    await pressButton("Send");
   });
 
-  await pressButton("Start dictation");
-  await fillField("Message", "hello");
-  await pressButton("Send");
+  it("disables the mic with a hint after a denial", () => {
+    expect(getButton("Start dictation")).toBeDisabled();
+    expect(getButton("Open system settings")).toBeOnTheScreen();
+  });
 
-  expect(getButton("Start dictation")).toBeDisabled();
-  expect(getButton("Open system settings")).toBeOnTheScreen();
-  expect(listener.getTexts()).toEqual(["hello"]);
+  it("sends typed text after a denial", () => {
+    expect(listener.getTexts()).toEqual(["hello"]);
+  });
 });

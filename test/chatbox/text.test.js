@@ -4,7 +4,6 @@ import {
   parseMessageText,
   prepareText,
   truncateEnd,
-  truncateStart,
 } from "../../src/chatbox/text";
 import { PROPERTY_OPTIONS } from "../harness/property";
 
@@ -69,15 +68,5 @@ describe("truncateEnd", () => {
     ["a🇯🇵🇯🇵", 8, "a🇯🇵…"],
   ])("truncates %j at %i to %j", (text, maxLength, expectedText) => {
     expect(truncateEnd(text, maxLength)).toBe(expectedText);
-  });
-});
-
-describe("truncateStart", () => {
-  it.each([
-    ["abcd", 4, "abcd"],
-    ["abcde", 4, "bcde"],
-    ["a😀bc", 3, "bc"],
-  ])("truncates %j at %i to %j", (text, maxLength, expectedText) => {
-    expect(truncateStart(text, maxLength)).toBe(expectedText);
   });
 });

@@ -198,3 +198,18 @@ describe.each(LANGUAGES)("native language file %s", (language) => {
     expect(Object.values(texts.ios).join("")).not.toMatch(/["\\\n]/);
   });
 });
+
+it("declares a scene manifest, without which iOS 27 does not launch the app", () => {
+  expect(
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication,
+  ).toHaveLength(1);
+});
+
+it("enables React Compiler in the app and in the preview", () => {
+  expect(
+    [config, readProjectJson("dev/app.json").expo].map(
+      ({ experiments }) => experiments.reactCompiler,
+    ),
+  ).toEqual([true, true]);
+});

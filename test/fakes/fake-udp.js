@@ -28,10 +28,13 @@ export async function startFakeUdp() {
       }
     },
 
-    /** Returns `{ text, ip, port, sentAt }` for each /chatbox/input packet. */
+    /** Returns the arguments and the datagram's fields for each /chatbox/input packet. */
     getInputDatagrams() {
-      return listener.packets.flatMap(({ address, args: [text] }, index) =>
-        address === "/chatbox/input" ? [{ text, ...udp.datagrams[index] }] : [],
+      return listener.packets.flatMap(
+        ({ address, args: [text, sendImmediately, notify] }, index) =>
+          address === "/chatbox/input"
+            ? [{ text, sendImmediately, notify, ...udp.datagrams[index] }]
+            : [],
       );
     },
 

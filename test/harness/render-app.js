@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Profiler } from "react";
 import { Platform } from "react-native";
+import { GestureDetector, State } from "react-native-gesture-handler";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
 import { AppRoot } from "../../src/app-root";
 import { startTestDevice } from "./test-device";
@@ -53,13 +55,11 @@ export async function renderApp({ url, ...options } = {}) {
   return device;
 }
 
-/** Ends the app as a crash would, with no last write, and launches it again. */
-export async function restartApp({ downtimeMs = 0 } = {}) {
-  const { entries } = currentDevice.storage;
-  const entriesAtExit = new Map(entries);
-  await runAndSettle(() => screen.unmount());
-  entriesAtExit.forEach((value, key) => entries.set(key, value));
-  jest.setSystemTime(Date.now() + downtimeMs);
+/** Ends the app and launches it again. `options` are `downtimeMs` and `isCrash`. */
+export async function restartApp(options) {
+  await currentDevice.endApp(options, () =>
+    runAndSettle(() => screen.unmount()),
+  );
   await renderRoutes(currentDevice);
 }
 
@@ -111,13 +111,53 @@ export function setForeground(isForeground) {
   );
 }
 
-/** Reports a completed swipe. The gesture itself is tested in the browser. */
-export function swipeRow(name) {
-  return runAndSettle(() => fireEvent(getButton(name), "swipeableWillOpen"));
+export function swipeRow(name, distance = -200) {
+  let detector = getButton(name);
+  while (detector.type !== GestureDetector) {
+    detector = detector.parent;
+  }
+  return runAndSettle(() =>
+    fireGestureHandler(detector.props.gesture, [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, translationX: distance },
+    ]),
+  );
+}
+
+export function longPressButton(name) {
+  return runAndSettle(() => fireEvent(getButton(name), "longPress"));
+}
+
+export function runAccessibilityAction(buttonName, actionLabel) {
+  const button = getButton(buttonName);
+  const { name } = button.props.accessibilityActions.find(
+    ({ label }) => label === actionLabel,
+  );
+  return runAndSettle(() =>
+    fireEvent(button, "accessibilityAction", {
+      nativeEvent: { actionName: name },
+    }),
+  );
+}
+
+/** Lets the double tap guard of the last press expire. */
+export function waitForTapGuard() {
+  return advanceTime(400);
 }
 
 export function setSlider(name, value) {
   return runAndSettle(() =>
     fireEvent(getField(name).findByType(Slider), "valueChange", value),
   );
+}
+
+export function getHistoryRowNames() {
+  return screen
+    .queryAllByHintText("Puts this text in the message box")
+    .map((row) => row.props.accessibilityLabel);
+}
+
+export function getHeadings() {
+  return screen.getAllByRole("heading").map(({ props }) => props.children);
 }

@@ -40,6 +40,16 @@ export async function startTestDevice({
       await jest.advanceTimersByTimeAsync(durationMs);
       await udp.waitForDelivery();
     },
+    /** Runs `shutDownApp`, and prepares the next launch `downtimeMs` later. */
+    async endApp({ downtimeMs = 0, isCrash = false } = {}, shutDownApp) {
+      const entriesAtExit = new Map(storage.entries);
+      await shutDownApp();
+      if (isCrash) {
+        entriesAtExit.forEach((value, key) => storage.entries.set(key, value));
+      }
+      services.appState.setForeground(true);
+      jest.setSystemTime(Date.now() + downtimeMs);
+    },
   };
   openDevices.push(device);
   return device;

@@ -1,6 +1,7 @@
 import {
   intervalChanged,
   statusTextChanged,
+  timerToggled,
 } from "../../src/redux/slices/status-slice";
 import { toastDismissed } from "../../src/redux/slices/toast-slice";
 import { deleteTarget } from "../../src/redux/thunks/delete-thunks";
@@ -8,10 +9,15 @@ import { sendChatMessage } from "../../src/redux/thunks/message-thunks";
 import {
   startBroadcast,
   stopBroadcast,
+  updateBroadcast,
 } from "../../src/redux/thunks/status-thunks";
 import { connectToTarget } from "../../src/redux/thunks/target-thunks";
 import { NETWORKS } from "../fakes/fake-services";
-import { OTHER_TARGET, TARGET } from "../fixtures/records";
+import {
+  getTimestampMinutesAgo,
+  OTHER_TARGET,
+  TARGET,
+} from "../fixtures/records";
 import { launchBroadcast, launchStore } from "../harness/launch-store";
 
 describe("refreshes", () => {
@@ -42,22 +48,75 @@ describe("refreshes", () => {
     ]);
   });
 
-  it("use the text at send time", async () => {
+  it("do not use an uncommitted edit", async () => {
     const app = await launchBroadcast();
 
-    await app.dispatch(statusTextChanged("Asleep"));
+    await app.dispatch(statusTextChanged("Asleep, wake m"));
     await app.advanceTime(5000);
 
-    expect(app.listener.getTexts()).toEqual(["AFK", "Asleep"]);
+    expect(app.listener.getTexts()).toEqual(["AFK", "AFK"]);
+  });
+
+  it("do not use an uncommitted edit after a restart", async () => {
+    const app = await launchBroadcast();
+    await app.dispatch(statusTextChanged("Asleep, wake m"));
+
+    await app.restart();
+
+    expect(app.listener.getTexts()).toEqual(["AFK", "AFK"]);
+  });
+
+  it("send an Update at once and silently", async () => {
+    const app = await launchBroadcast();
+    await app.advanceTime(2000);
+    await app.dispatch(statusTextChanged("Asleep"));
+
+    await app.dispatch(updateBroadcast());
+
+    expect(app.listener.getInputs()[1]).toEqual(["Asleep", true, false]);
   });
 
   it("are skipped while there is neither text nor timer", async () => {
-    const app = await launchBroadcast();
+    const app = await launchBroadcast({
+      status: { text: "", showTimer: true },
+    });
 
-    await app.dispatch(statusTextChanged(" "));
+    await app.dispatch(timerToggled());
     await app.advanceTime(20_000);
 
-    expect(app.listener.getTexts()).toEqual(["AFK"]);
+    expect(app.listener.getTexts()).toEqual(["Online: 00:00"]);
+  });
+
+  it.each([
+    ["AFK", "AFK\u0003\u001f"],
+    ["x".repeat(144), `${"x".repeat(141)}…\u0003\u001f`],
+  ])(
+    "add the slim bubble suffix to %s within 144 units",
+    async (text, expected) => {
+      const app = await launchBroadcast({
+        status: { text },
+        settings: { slimBubble: true },
+      });
+
+      await app.advanceTime(5000);
+
+      expect(app.listener.getTexts()).toEqual([expected, expected]);
+    },
+  );
+
+  it.each([
+    ["Start", "Asleep {duration}", "Nap 00:10"],
+    ["the Update that added it", "AFK", "Nap 00:00"],
+  ])("count {duration} from %s", async (_title, text, expected) => {
+    const app = await launchBroadcast({
+      status: { text, sessionStartedAt: getTimestampMinutesAgo(240) },
+    });
+    await app.advanceTime(602_000);
+    await app.dispatch(statusTextChanged("Nap {duration}"));
+
+    await app.dispatch(updateBroadcast());
+
+    expect(app.listener.getTexts().at(-1)).toBe(expected);
   });
 
   it("follow a new interval at once", async () => {

@@ -1,7 +1,16 @@
 import { settingsChanged } from "../../src/redux/slices/settings-slice";
-import { stopBroadcast } from "../../src/redux/thunks/status-thunks";
+import {
+  startBroadcast,
+  stopBroadcast,
+} from "../../src/redux/thunks/status-thunks";
+import { createClockService } from "../../src/services/clock";
 import { getTimestampMinutesAgo } from "../fixtures/records";
-import { launchBroadcast, launchStore } from "../harness/launch-store";
+import {
+  launchBroadcast,
+  launchStore,
+  launchStoreOnDevice,
+} from "../harness/launch-store";
+import { startTestDevice } from "../harness/test-device";
 
 const SERVICE_ON = { settings: { sendInBackground: true } };
 
@@ -29,6 +38,28 @@ it("waits for the foreground when the app launches in the background", async () 
   expect(app.services.foregroundService.start).toHaveBeenCalledTimes(1);
 });
 
+it("refreshes in the background while setTimeout is frozen", async () => {
+  const device = await startTestDevice({
+    stored: { ...SERVICE_ON, status: { text: "AFK" } },
+  });
+  device.services.clock = createClockService();
+  const app = await launchStoreOnDevice(device);
+  const frozenSetTimeout = jest
+    .spyOn(globalThis, "setTimeout")
+    .mockReturnValue(0);
+  await app.dispatch(startBroadcast());
+
+  await app.setForeground(false);
+  await app.advanceTime(10_000);
+  frozenSetTimeout.mockRestore();
+
+  expect(app.udp.getTimeline()).toEqual([
+    [0, "AFK"],
+    [5000, "AFK"],
+    [10_000, "AFK"],
+  ]);
+});
+
 describe("a running service", () => {
   let app;
 
@@ -37,14 +68,40 @@ describe("a running service", () => {
     app.services.foregroundService.stop.mockClear();
   });
 
-  it("keeps the broadcast going in the background", async () => {
+  it("continues the broadcast in the background", async () => {
     await app.setForeground(false);
     await app.advanceTime(10_000);
 
     expect(app.listener.getTexts()).toHaveLength(3);
   });
 
-  it("stays up while the broadcast waits for Wi-Fi", async () => {
+  it.each([
+    ["on time", () => app.advanceTime(120_000), false],
+    ["suspended", () => jest.setSystemTime(Date.now() + 120_000), true],
+  ])(
+    "detects whether refreshes that were %s were missed",
+    async (_title, passTime, expected) => {
+      await app.setForeground(false);
+      await passTime();
+
+      await app.setForeground(true);
+
+      expect(app.getState().device.hasMissedRefreshes).toBe(expected);
+    },
+  );
+
+  it.each([true, false])(
+    "an hour after an exit with isCrash %s, reports missed refreshes to match",
+    async (isCrash) => {
+      await app.setForeground(false);
+
+      const newApp = await app.restart({ isCrash, downtimeMs: 3_600_000 });
+
+      expect(newApp.getState().device.hasMissedRefreshes).toBe(isCrash);
+    },
+  );
+
+  it("is not stopped while the broadcast waits for Wi-Fi", async () => {
     await app.setForeground(false);
     await app.setNetworkType("none");
 
@@ -83,7 +140,7 @@ describe("a refused service", () => {
     expect(app.getState().toast.messageKey).toBe("toasts.serviceRefused");
   });
 
-  it("leaves the broadcast to pause in the background", async () => {
+  it("does not prevent the pause in the background", async () => {
     await app.setForeground(false);
 
     expect(app.getState().status.state).toBe("paused");

@@ -1,3 +1,12 @@
+import {
+  savedStatusMoved,
+  savedStatusUpdated,
+} from "../../src/redux/slices/saved-statuses-slice";
+import { deleteSavedStatus } from "../../src/redux/thunks/delete-thunks";
+import {
+  refillStatusText,
+  updateBroadcast,
+} from "../../src/redux/thunks/status-thunks";
 import { launchBroadcast } from "../harness/launch-store";
 
 const SAVED_STATUSES = {
@@ -43,4 +52,68 @@ it("uses the status text when no saved status is chosen", async () => {
   });
 
   expect(app.listener.getTexts()).toEqual(["AFK"]);
+});
+
+describe("on the second status of a rotation", () => {
+  let app;
+
+  async function getNextTexts() {
+    await app.advanceTime(15_000);
+    return app.listener.getTexts().slice(3).join("");
+  }
+
+  beforeEach(async () => {
+    app = await launchBroadcast({ savedStatuses: SAVED_STATUSES });
+    await app.advanceTime(10_000);
+  });
+
+  it.each([
+    ["deleting another", deleteSavedStatus("b"), "CAA"],
+    ["deleting it", deleteSavedStatus("c"), "AAA"],
+    ["moving it", savedStatusMoved({ fromIndex: 2, toIndex: 0 }), "CAA"],
+    ["editing it", savedStatusUpdated({ id: "c", text: "Z" }), "ZAA"],
+    [
+      "ticking another",
+      savedStatusUpdated({ id: "b", isInRotation: true }),
+      "CAA",
+    ],
+    ["filling the field", refillStatusText("B"), "CAA"],
+  ])(
+    "continues in order after %s",
+    async (_title, action, expectedSequence) => {
+      await app.dispatch(action);
+
+      expect(await getNextTexts()).toBe(expectedSequence);
+    },
+  );
+
+  describe("with every status unticked", () => {
+    beforeEach(async () => {
+      await app.dispatch(savedStatusUpdated({ id: "a", isInRotation: false }));
+      await app.dispatch(savedStatusUpdated({ id: "c", isInRotation: false }));
+    });
+
+    it("keeps sending the last one", async () => {
+      expect(await getNextTexts()).toBe("CCC");
+    });
+
+    it("turns Rotate off", () => {
+      expect(app.getState().savedStatuses.isRotationOn).toBe(false);
+    });
+  });
+
+  describe("after Update", () => {
+    beforeEach(async () => {
+      await app.dispatch(refillStatusText("B"));
+      await app.dispatch(updateBroadcast());
+    });
+
+    it("sends only the field's text", async () => {
+      expect(await getNextTexts()).toBe("BBB");
+    });
+
+    it("says that the rotation ended", () => {
+      expect(app.getState().toast.messageKey).toBe("toasts.rotationEnded");
+    });
+  });
 });

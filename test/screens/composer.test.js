@@ -79,10 +79,17 @@ describe("under default settings", () => {
     expect(getButton("Send")).toBeEnabled();
   });
 
-  it("keeps oversized text in the box, with an error", async () => {
+  it("says that oversized text is not saved", async () => {
     await fillField("Message", "x".repeat(2001));
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/over 2000 characters/);
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      /over 2000 characters and isn't saved/,
+    );
+  });
+
+  it("keeps oversized text in the input", async () => {
+    await fillField("Message", "x".repeat(2001));
+
     expect(getField("Message")).toHaveDisplayValue("x".repeat(2001));
   });
 
@@ -101,13 +108,25 @@ describe("under default settings", () => {
     });
 
     it("shows the progress", () => {
-      expect(screen.getByText("Sending part 1 of 2")).toBeOnTheScreen();
+      expect(screen.getByText("Part 1 of 2")).toBeOnTheScreen();
     });
 
     it("keeps the unsent part in the history on Cancel", async () => {
       await pressButton("Cancel");
 
-      expect(getButton(/^y+, 21:42, Failed/)).toBeOnTheScreen();
+      expect(getButton(/^y+, 21:42, Not sent/)).toBeOnTheScreen();
+    });
+
+    it("offers Resume after a restart", async () => {
+      await restartApp({ isCrash: true });
+
+      await pressButton("Resume");
+
+      expect(device.listener.getTexts()[1]).toBe(`${"y".repeat(40)} (2/2)`);
+    });
+
+    it.each(["Say again", "Edit last message"])("disables %s", (name) => {
+      expect(getButton(name)).toBeDisabled();
     });
   });
 
@@ -124,13 +143,9 @@ describe("under default settings", () => {
     await fillField("Message", "unsent");
     await advanceTime(1000);
 
-    await restartApp();
+    await restartApp({ isCrash: true });
 
     expect(getField("Message")).toHaveDisplayValue("unsent");
-  });
-
-  it("does not keep the screen on", () => {
-    expect(device.services.keepAwake.activeTags.size).toBe(0);
   });
 });
 
@@ -146,10 +161,13 @@ describe("with the timer on", () => {
     }),
   );
 
-  it("counts the timer line and says that it is added", async () => {
+  it("counts the timer line", async () => {
     await fillField("Message", "hello");
 
     expect(screen.getByText("19 / 144")).toBeOnTheScreen();
+  });
+
+  it("says that the timer line is added", () => {
     expect(
       screen.getByText("“Online: 01:05” is added to each message."),
     ).toBeOnTheScreen();
@@ -168,14 +186,34 @@ it("shows that live typing is on", async () => {
   expect(screen.getByText(/^Live typing is on/)).toBeOnTheScreen();
 });
 
+describe("with live text that does not fit below a 132-unit message", () => {
+  beforeEach(async () => {
+    await renderApp({ stored: { settings: { liveTyping: true } } });
+    await sendText("x".repeat(132));
+    await advanceTime(1500);
+    await fillField("Message", "and one more thing");
+  });
+
+  it("says that live typing waits", () => {
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Live typing waits/);
+  });
+
+  it("says that live typing is on after the display duration", async () => {
+    await advanceTime(13_200);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Live typing is on/);
+  });
+});
+
 it.each([
-  ["Chat", ["chat"]],
-  ["Video", []],
+  ["Chat", {}, ["chat"]],
+  ["Chat", { keepChatAwake: false }, []],
+  ["Video", {}, []],
 ])(
-  "with Keep screen on, the %s tab holds the keep-awake tags %j",
-  async (tabName, expectedTags) => {
+  "on the %s tab with the settings %j, holds the keep-awake tags %j",
+  async (tabName, settings, expectedTags) => {
     const { services } = await renderApp({
-      stored: { settings: { keepChatAwake: true } },
+      stored: { settings },
     });
 
     await openTab(tabName);

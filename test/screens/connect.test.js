@@ -5,6 +5,7 @@ import {
   fillField,
   getButton,
   getField,
+  getHeadings,
   getTab,
   openTab,
   pressButton,
@@ -24,12 +25,12 @@ describe("on the first run", () => {
     device = await renderApp({ stored: NO_TARGETS });
   });
 
-  it.each(["This phone is 192.168.1.5", "No saved devices yet."])(
-    "shows %j",
-    (text) => {
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    },
-  );
+  it.each([
+    "Wi-Fi is on. Addresses here start with 192.168.1.",
+    "No saved devices yet.",
+  ])("shows %j", (text) => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 
   it("sends one typing-off probe to the entered address", async () => {
     await connectTo("192.168.1.20");
@@ -53,6 +54,37 @@ describe("on the first run", () => {
         kind: "unknown",
       },
     ]);
+  });
+
+  it("shows a pasted port in the Port field", async () => {
+    await fillField("IP address", "192.168.1.20:9111");
+
+    expect(getField("Port")).toHaveDisplayValue("9111");
+  });
+
+  it("uses a port that is edited after a paste", async () => {
+    await fillField("IP address", "192.168.1.20:9111");
+    await fillField("Port", "9112");
+
+    await pressButton("Connect");
+
+    expect(device.udp.datagrams).toMatchObject([
+      { ip: "192.168.1.20", port: 9112 },
+    ]);
+  });
+
+  describe("after connecting to another subnet", () => {
+    beforeEach(() => connectTo("10.0.0.7"));
+
+    it("warns on Chat", () => {
+      expect(screen.getByRole("alert")).toHaveTextContent(/different network/);
+    });
+
+    it("warns on the saved row", async () => {
+      await pressButton("Change device");
+
+      expect(screen.getByRole("alert")).toHaveTextContent(/different network/);
+    });
   });
 
   it("stores the name and kind", async () => {
@@ -108,12 +140,27 @@ describe("on the first run", () => {
 describe("with Wi-Fi off", () => {
   beforeEach(() => renderApp({ stored: NO_TARGETS, networkType: "cellular" }));
 
-  it("shows the banner and disables Connect", () => {
-    expect(
-      screen.getByText("Join the same Wi-Fi as your game device"),
-    ).toBeOnTheScreen();
+  it.each(["Join the same Wi-Fi as your game device", /turn off mobile data/])(
+    "shows %s",
+    (text) => {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
+
+  it("disables Connect", () => {
     expect(getButton("Connect")).toBeDisabled();
   });
+
+  it.each(["Undo", "I'm not using a hotspot"])(
+    "revokes the hotspot on %j",
+    async (buttonName) => {
+      await pressButton("I'm using this phone's hotspot");
+
+      await pressButton(buttonName);
+
+      expect(getButton("Connect")).toBeDisabled();
+    },
+  );
 
   it("enables Connect once the hotspot is confirmed", async () => {
     await pressButton("I'm using this phone's hotspot");
@@ -122,10 +169,15 @@ describe("with Wi-Fi off", () => {
   });
 });
 
-it("opens Chat and probes the active target on a later launch", async () => {
-  const { listener } = await renderApp();
+it("opens Chat on a later launch", async () => {
+  await renderApp();
 
   expect(getField("Message")).toBeOnTheScreen();
+});
+
+it("probes the active target on a later launch", async () => {
+  const { listener } = await renderApp();
+
   expect(listener.packets).toEqual([
     { address: "/chatbox/typing", args: [false] },
   ]);
@@ -168,7 +220,7 @@ describe("with saved targets", () => {
     ]);
   });
 
-  it("stays on Connect, with no way back, after the active target is deleted", async () => {
+  it("stays on Connect with no Back button after the active target is deleted", async () => {
     await pressButton("Delete My Quest");
 
     expect(getButton("Connect")).toBeOnTheScreen();
@@ -189,6 +241,50 @@ describe("with saved targets", () => {
     await pressButton("Undo");
 
     expect(getStoredTargets()).toEqual([TARGET, OTHER_TARGET]);
+  });
+
+  it("lists them before found games", () => {
+    expect(getHeadings().slice(2)).toEqual([
+      "Saved devices",
+      "Found on this Wi-Fi",
+    ]);
+  });
+
+  it("says that a new name replaces the saved one", async () => {
+    await fillField("IP address", "192.168.1.31");
+
+    await fillField("Name", "Quest");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "This address is already saved as Desk PC. Connecting renames it to Quest.",
+    );
+  });
+
+  it("leads back to Chat after the active target's deletion is undone", async () => {
+    await pressButton("Delete My Quest");
+    await pressButton("Undo");
+
+    await pressButton("Back");
+
+    expect(getButton("Change device")).toHaveTextContent(/My Quest/);
+  });
+
+  it("asks before discarding an edit", async () => {
+    await pressButton("Edit Desk PC");
+    await fillField("Name", "Laptop");
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("closes the editor without asking on Save", async () => {
+    await pressButton("Edit Desk PC");
+    await fillField("Name", " Laptop ");
+
+    await pressButton("Save");
+
+    expect(getButton("Edit Laptop")).toBeOnTheScreen();
   });
 
   it("saves an edited address", async () => {

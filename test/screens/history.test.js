@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
 
 import {
   createMessageRecord,
@@ -8,22 +8,18 @@ import {
 import {
   advanceTime,
   fillField,
-  getButton,
   getField,
+  getHistoryRowNames,
+  longPressButton,
   pressButton,
   renderApp,
+  runAccessibilityAction,
   runAndSettle,
   sendText,
   setForeground,
   swipeRow,
 } from "../harness/render-app";
 import { spyOnRowRenders } from "../harness/row-renders";
-
-function getRowNames() {
-  return screen
-    .queryAllByHintText("Puts this text in the message box")
-    .map((row) => row.props.accessibilityLabel);
-}
 
 it("shows a hint when it is empty", async () => {
   await renderApp();
@@ -35,7 +31,7 @@ describe("with stored rows", () => {
   const ROW_NAMES = [
     "newest, 21:40, Sent",
     "middle, 21:40, Voice, Sent",
-    "oldest, Yesterday, 21:42, Replaced",
+    "oldest, Yesterday, 21:42, Not sent",
   ];
 
   beforeEach(() => {
@@ -51,7 +47,7 @@ describe("with stored rows", () => {
   });
 
   it("names each row by its text, time, source and result", () => {
-    expect(getRowNames()).toEqual(ROW_NAMES);
+    expect(getHistoryRowNames()).toEqual(ROW_NAMES);
   });
 
   it("refills the box from a pressed row", async () => {
@@ -74,23 +70,83 @@ describe("with stored rows", () => {
 
     await pressButton("Undo");
 
-    expect(getRowNames()).toEqual(ROW_NAMES);
+    expect(getHistoryRowNames()).toEqual(ROW_NAMES);
   });
 
-  it("deletes a row through its screen reader action", async () => {
-    await runAndSettle(() =>
-      fireEvent(getButton(/^newest/), "accessibilityAction", {
-        nativeEvent: { actionName: "delete" },
-      }),
-    );
+  it("focuses the input on a refill", async () => {
+    TextInput.prototype.focus.mockClear();
 
-    expect(getRowNames()).toEqual(ROW_NAMES.slice(1));
+    await pressButton(/^middle/);
+
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
   });
 
-  it("sends a replaced message on Send now", async () => {
+  it("keeps a row after a short swipe", async () => {
+    await swipeRow(/^middle/, -40);
+
+    expect(getHistoryRowNames()).toEqual(ROW_NAMES);
+  });
+
+  it.each([
+    [[/^middle/], "Deleted “middle”"],
+    [[/^middle/, /^newest/], "Deleted 2 items"],
+  ])("after swiping %s, shows the toast %j", async (rowNames, expectedText) => {
+    for (const rowName of rowNames) {
+      await swipeRow(rowName);
+    }
+
+    expect(screen.getByRole("alert")).toHaveTextContent(expectedText);
+  });
+
+  it("dates today's rows as yesterday after midnight", async () => {
+    await advanceTime(138 * 60_000);
+
+    expect(getHistoryRowNames()[0]).toBe("newest, Yesterday, 21:40, Sent");
+  });
+
+  describe.each([
+    [
+      "menu",
+      (label) =>
+        longPressButton(/^middle/).then(() =>
+          runAndSettle(() =>
+            fireEvent.press(
+              screen.getAllByRole("button", { name: label }).at(-1),
+            ),
+          ),
+        ),
+    ],
+    [
+      "screen reader actions",
+      (label) => runAccessibilityAction(/^middle/, label),
+    ],
+  ])("through a row's %s", (_title, runAction) => {
+    it("sends it again", async () => {
+      await runAction("Say again");
+
+      expect(getHistoryRowNames()[0]).toBe("middle, 21:42, Voice, Sent");
+    });
+
+    it("saves it as a phrase", async () => {
+      await runAction("Save as phrase");
+
+      expect(screen.getByLabelText("middle")).toBeOnTheScreen();
+    });
+
+    it("deletes it", async () => {
+      await runAction("Delete");
+
+      expect(getHistoryRowNames()).toEqual([ROW_NAMES[0], ROW_NAMES[2]]);
+    });
+  });
+
+  it("moves a replaced message to the top as sent on Send now", async () => {
     await pressButton("Send now");
 
-    expect(getRowNames()).toContain("oldest, 21:42, Sent");
+    expect(getHistoryRowNames()).toEqual([
+      "oldest, 21:42, Sent",
+      ...ROW_NAMES.slice(0, 2),
+    ]);
   });
 });
 
@@ -115,11 +171,18 @@ describe("after a failed send", () => {
     );
   });
 
+  it("removes the toast after a successful Retry", async () => {
+    await pressButton("Retry");
+    await advanceTime(1500);
+
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
   it("updates the same row on Retry", async () => {
     await pressButton("Retry");
     await advanceTime(1500);
 
-    expect(getRowNames()).toEqual(["hello, 21:42, Sent"]);
+    expect(getHistoryRowNames()).toEqual(["hello, 21:42, Sent"]);
   });
 });
 
@@ -133,7 +196,7 @@ describe("with Wi-Fi off", () => {
 
   it("sends no packet and fails the row", () => {
     expect(device.listener.packets).toEqual([]);
-    expect(getRowNames()).toEqual(["hello, 21:42, Failed"]);
+    expect(getHistoryRowNames()).toEqual(["hello, 21:42, Failed"]);
   });
 
   it("names the cause", () => {
@@ -143,9 +206,9 @@ describe("with Wi-Fi off", () => {
   });
 });
 
-it("tells a returning player that backgrounding stopped a queued message", async () => {
-  await renderApp();
-  await sendText("first");
+it("reports on foregrounding that a queued message expired in the background", async () => {
+  await renderApp({ stored: { settings: { stackMessages: true } } });
+  await sendText("x".repeat(144));
   await sendText("second");
   await setForeground(false);
   await advanceTime(60_000);

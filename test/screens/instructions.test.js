@@ -2,14 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import {
   getField,
+  getHeadings,
   pressButton,
-  pressControl,
   renderApp,
 } from "../harness/render-app";
-
-function getHeadings() {
-  return screen.getAllByRole("heading").map(({ props }) => props.children);
-}
 
 it("has the setup parts, the video steps and the checklist", async () => {
   await renderApp({ url: "/instructions" });
@@ -24,16 +20,14 @@ it("has the setup parts, the video steps and the checklist", async () => {
   ]);
 });
 
-it("puts the checklist first when opened from the Chat banner", async () => {
-  await renderApp();
+it.each([/^OSC is the VRChat option/, /^An IP address is four numbers/])(
+  "has the definition %s",
+  async (text) => {
+    await renderApp({ url: "/instructions" });
 
-  await pressControl(
-    "link",
-    "If nothing appears, check OSC is on and the IP is right.",
-  );
-
-  expect(getHeadings()[1]).toBe("Nothing appears?");
-});
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
 
 it.each([
   ["/connect", "IP address"],

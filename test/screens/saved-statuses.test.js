@@ -27,9 +27,9 @@ it("saves the current text with its placeholders", async () => {
 
   await pressButton("Save current text");
 
-  expect(storage.readSlice("savedStatuses").items).toMatchObject([
-    { text: "Asleep {elapsed}" },
-  ]);
+  expect(storage.readSlice("savedStatuses").items.at(-1).text).toBe(
+    "Asleep {elapsed}",
+  );
 });
 
 it("disables saving at 20", async () => {
@@ -77,12 +77,54 @@ it("deletes a status", async () => {
   ]);
 });
 
-it("previews the first chosen status when rotation is on", async () => {
-  await renderSavedStatuses(3);
+it("edits a status", async () => {
+  const { storage } = await renderSavedStatuses(1);
+  await pressButton("Edit text 1");
 
-  await pressControl("switch", "Rotate statuses");
-  await pressControl("checkbox", "Include text 1 in the rotation");
-  await pressButton("Back");
+  await fillField("Saved status", "Cooking");
+  await pressButton("Save");
 
-  expect(screen.getByText("text 2")).toBeOnTheScreen();
+  expect(storage.readSlice("savedStatuses").items).toMatchObject([
+    { id: "1", text: "Cooking" },
+  ]);
+});
+
+it("fills the field from a translated starter", async () => {
+  await renderApp({ url: "/status-message", languageTags: ["de-DE"] });
+
+  await pressButton("☾ Schlafe {duration}");
+
+  expect(screen.getByDisplayValue("☾ Schlafe {duration}")).toBeOnTheScreen();
+});
+
+it("rotates no starter for stored data with Rotate on and no statuses", async () => {
+  const { listener } = await renderApp({
+    url: "/status-message",
+    stored: {
+      status: { text: "Cooking" },
+      savedStatuses: { items: [], isRotationOn: true },
+    },
+  });
+
+  await pressButton("Start");
+
+  expect(listener.getTexts()).toEqual(["Cooking"]);
+});
+
+describe("with rotation on", () => {
+  beforeEach(async () => {
+    await renderSavedStatuses(3);
+    await pressControl("switch", "Rotate statuses");
+    await pressControl("checkbox", "Include text 1 in the rotation");
+    await pressButton("Back");
+    await pressControl("switch", "Show online timer");
+  });
+
+  it("previews the first ticked status", () => {
+    expect(screen.getByText("text 2\nOnline: 00:00")).toBeOnTheScreen();
+  });
+
+  it("counts that status, not the field", () => {
+    expect(screen.getByText("20 / 144")).toBeOnTheScreen();
+  });
 });

@@ -7,6 +7,8 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  restartApp,
+  setForeground,
   setSlider,
 } from "../harness/render-app";
 
@@ -30,7 +32,8 @@ it.each([
   ["Notification sound", { notifySound: false }],
   ["Sound on every status refresh", { notifyOnRefresh: true }],
   ["Live typing", { liveTyping: true }],
-  ["Keep screen on in Chat", { keepChatAwake: true }],
+  ["Keep screen on in Chat", { keepChatAwake: false }],
+  ["Large text in Chat", { largeChatText: true }],
 ])("stores the switch %j", async (switchName, expectedSettings) => {
   await pressControl("switch", switchName);
 
@@ -78,6 +81,17 @@ describe("the resolver address", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/starts with http/);
   });
 
+  it.each([
+    ["backgrounding", () => setForeground(false)],
+    ["a shutdown", restartApp],
+  ])("is not stored on %s", async (_title, leaveApp) => {
+    await fillField("Resolver address", "https://other.ex");
+
+    await leaveApp();
+
+    expect(getStoredSettings().resolverBaseUrl).toBe(RESOLVER_URL);
+  });
+
   it("is not stored during typing", async () => {
     await fillField("Resolver address", "https://other.ex");
     await advanceTime(5000);
@@ -113,3 +127,42 @@ it.each([
     );
   },
 );
+
+it("shows a failed write", async () => {
+  device.storage.setItem = () => Promise.reject(new Error("Disk full"));
+
+  await pressControl("switch", "Live typing");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't save/);
+});
+
+describe("diagnostics after errors that quote private text", () => {
+  beforeEach(async () => {
+    const rejectWithPrivateText = () =>
+      Promise.reject(new Error(`Failed on "hello" at ${RESOLVER_URL}`));
+    device.services.fetch.mockImplementation(rejectWithPrivateText);
+    device.storage.setItem = rejectWithPrivateText;
+    await pressButton("Test");
+    await pressControl("switch", "Live typing");
+  });
+
+  it("are not copied before the tap", () => {
+    expect(device.services.clipboard.writeText).not.toHaveBeenCalled();
+  });
+
+  it("name the version, platform, network and each error", async () => {
+    await pressButton("Copy diagnostics");
+
+    expect(device.services.clipboard.writeText.mock.calls[0][0]).toMatch(
+      /^Headnote 1\.2\.3\nPlatform: android 34\nNetwork: wifi.*resolver: unreachable.*storage: write headnote:settings/s,
+    );
+  });
+
+  it("contain no message or resolver address", async () => {
+    await pressButton("Copy diagnostics");
+
+    expect(device.services.clipboard.writeText.mock.calls[0][0]).not.toMatch(
+      /hello|resolver\.example/,
+    );
+  });
+});

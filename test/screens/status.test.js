@@ -1,18 +1,19 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Platform } from "react-native";
 
 import { getTimestampMinutesAgo } from "../fixtures/records";
 import {
   advanceTime,
   fillField,
   getButton,
+  getField,
   openTab,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
   runAndSettle,
+  sendLink,
   setNetworkType,
   setSlider,
 } from "../harness/render-app";
@@ -68,12 +69,19 @@ describe("with a running timer", () => {
     expect(performance.now()).toBe(60_000);
   });
 
-  it("previews truncated text, and still allows Start", async () => {
+  it("previews truncated text", async () => {
     await fillField("Status text", "x".repeat(140));
 
     expect(
-      screen.getByText(`${"x".repeat(129)}…\nOnline: 01:05`),
+      screen.getByText(
+        `${`${"x".repeat(29)}\n`.repeat(4)}${"x".repeat(13)}…\nOnline: 01:05`,
+      ),
     ).toBeOnTheScreen();
+  });
+
+  it("enables Start for truncated text", async () => {
+    await fillField("Status text", "x".repeat(140));
+
     expect(getButton("Start")).toBeEnabled();
   });
 
@@ -85,16 +93,31 @@ describe("with a running timer", () => {
   });
 
   it.each([
-    ["{time}", "AFK 21:42\nOnline: 01:05"],
-    ["{elapsed}", "AFK 01:05\nOnline: 01:05"],
+    ["Time of day", "AFK 21:42\nOnline: 01:05"],
+    ["Time online", "AFK 01:05\nOnline: 01:05"],
+    ["Time since this status began", "AFK 00:00\nOnline: 01:05"],
   ])(
     "inserts %s and expands it in the preview",
     async (placeholder, expectedPreview) => {
+      await pressButton("Insert");
       await pressButton(placeholder);
 
       expect(screen.getByText(expectedPreview)).toBeOnTheScreen();
     },
   );
+
+  it("inserts a symbol at the cursor", async () => {
+    await runAndSettle(() =>
+      fireEvent(getField("Status text"), "selectionChange", {
+        nativeEvent: { selection: { start: 1, end: 1 } },
+      }),
+    );
+    await pressButton("Insert");
+
+    await pressButton("★");
+
+    expect(getField("Status text")).toHaveDisplayValue("A★FK");
+  });
 
   it("restarts the session on Reset", async () => {
     await pressButton("Reset");
@@ -159,14 +182,81 @@ describe("while broadcasting", () => {
     expect(slider).toHaveAccessibilityValue({ text: "6 s" });
   });
 
-  it("neither renders nor writes for a refresh with unchanged text", async () => {
+  it.each(["Status", "Chat"])(
+    "does not render %s for a refresh with unchanged text",
+    async (tabName) => {
+      await openTab(tabName);
+      await advanceTime(5000);
+      device.commitCount = 0;
+
+      await advanceTime(120_000);
+
+      expect(device.commitCount).toBe(0);
+    },
+  );
+
+  it("does not write for a refresh", async () => {
     await advanceTime(5000);
-    device.commitCount = 0;
     device.storage.writeCount = 0;
 
     await advanceTime(120_000);
 
-    expect([device.commitCount, device.storage.writeCount]).toEqual([0, 0]);
+    expect(device.storage.writeCount).toBe(0);
+  });
+
+  it("disables Update with no edit", () => {
+    expect(getButton("Update")).toBeDisabled();
+  });
+
+  it("marks an edit as not sent", async () => {
+    await fillField("Status text", "Asleep");
+
+    expect(screen.getByText("Not sent yet. Tap Update.")).toBeOnTheScreen();
+  });
+
+  it("sends an edit on Update", async () => {
+    await fillField("Status text", "Asleep");
+
+    await pressButton("Update");
+    await advanceTime(1500);
+
+    expect(device.listener.getTexts()).toEqual(["AFK", "Asleep"]);
+  });
+
+  describe.each([
+    [
+      /sends are failing$/,
+      () => Object.assign(device.udp, { isFailing: true }),
+    ],
+    [
+      /Waiting while you copy the link$/,
+      () => openTab("Video").then(() => sendLink("https://video.example/a")),
+    ],
+    [
+      /Nothing to send$/,
+      async () => {
+        await pressControl("switch", "Show online timer");
+        await fillField("Status text", "");
+        await pressButton("Update");
+        await pressControl("switch", "Show online timer");
+      },
+    ],
+  ])("with the cause %s", (expectedText, interrupt) => {
+    it.each([
+      ["Status", () => openTab("Status")],
+      ["Chat", () => openTab("Chat")],
+      [
+        "the dim screen",
+        () => openTab("Status").then(() => pressButton("Dim screen")),
+      ],
+    ])("names it on %s", async (_title, openScreen) => {
+      await interrupt();
+      await advanceTime(5000);
+
+      await openScreen();
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
   });
 
   it("stops with one tap on Chat", async () => {
@@ -183,7 +273,9 @@ describe("while broadcasting", () => {
 
     await setNetworkType("none");
 
-    expect(screen.getByText("Your status is paused")).toBeOnTheScreen();
+    expect(
+      screen.getByText("Status · Paused: waiting for Wi-Fi"),
+    ).toBeOnTheScreen();
   });
 
   describe("the dim screen", () => {
@@ -193,6 +285,16 @@ describe("while broadcasting", () => {
 
     it("lowers the brightness", () => {
       expect(device.services.brightness.dim).toHaveBeenCalledTimes(1);
+    });
+
+    it("shows a toast in its own dim colour", async () => {
+      device.udp.isFailing = true;
+
+      await advanceTime(5000);
+
+      expect(screen.getByText(/isn't going out/).props.className).toContain(
+        "text-on-black",
+      );
     });
 
     it("ignores a tap", async () => {
@@ -212,15 +314,9 @@ describe("while broadcasting", () => {
     });
   });
 
-  if (Platform.OS === "android") {
-    it("starts the foreground service from its switch", async () => {
-      await pressControl("switch", "Keep sending with the screen off");
+  it("starts the foreground service from its switch", async () => {
+    await pressControl("switch", "Keep sending with the screen off");
 
-      expect(device.services.foregroundService.start).toHaveBeenCalledTimes(1);
-    });
-  } else {
-    it("explains that the app must stay open", () => {
-      expect(screen.getByText(/^Headnote must stay open/)).toBeOnTheScreen();
-    });
-  }
+    expect(device.services.foregroundService.start).toHaveBeenCalledTimes(1);
+  });
 });

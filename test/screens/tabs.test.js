@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { TabView } from "react-native-tab-view";
 
+import { NO_TARGETS } from "../fixtures/records";
 import {
   getField,
   pressButton,
@@ -38,4 +39,26 @@ it("opens Chat for an unknown link", async () => {
   await renderApp({ url: "/unknown" });
 
   expect(getField("Message")).toBeOnTheScreen();
+});
+
+describe("with no target", () => {
+  it.each(["/unknown", "/phrases", "/test-connection", "/name-link", "/dim"])(
+    "opens Connect for a link to %s",
+    async (url) => {
+      await renderApp({ url, stored: NO_TARGETS });
+
+      expect(getField("IP address")).toBeOnTheScreen();
+    },
+  );
+
+  it.each(["/settings", "/instructions", "/edit-phrases", "/saved-statuses"])(
+    "leads back to Connect after a link to %s",
+    async (url) => {
+      await renderApp({ url, stored: NO_TARGETS });
+
+      await pressButton("Back");
+
+      expect(getField("IP address")).toBeOnTheScreen();
+    },
+  );
 });

@@ -42,6 +42,7 @@ describe("with the switch off", () => {
   });
 
   it.each([
+    ["a stream link", "rtspt://stream.example/live", /Use its https:\/\/ form/],
     ["no text", "", "Paste or type a video link."],
     [
       "another scheme",
@@ -86,14 +87,30 @@ describe("with the switch off", () => {
     );
   });
 
-  it("says when the link was not sent", async () => {
+  it("marks the row of a link that was not sent", async () => {
     device.udp.isFailing = true;
 
     await sendLink(VIDEO_URL);
 
+    expect(getButton(/, Not sent$/)).toBeOnTheScreen();
+  });
+
+  it("shows the link that will be sent if it is not the whole text", async () => {
+    await fillField("Video link", "https://resolver.example/lofi hip hop");
+
     expect(
-      screen.getByText("The link wasn't sent. Try again."),
+      screen.getByText("Will send: https://resolver.example/lofi"),
     ).toBeOnTheScreen();
+  });
+
+  it("restores typed text that Paste replaced on Undo", async () => {
+    await fillField("Video link", VIDEO_URL);
+    device.services.clipboard.readText.mockResolvedValue(SHORT_YOUTUBE_URL);
+    await pressButton("Paste");
+
+    await pressButton("Undo");
+
+    expect(getField("Video link")).toHaveDisplayValue(VIDEO_URL);
   });
 
   it("keeps the field's text when the clipboard is empty", async () => {
@@ -108,24 +125,47 @@ describe("with the switch off", () => {
 describe("with the switch on and no resolver", () => {
   beforeEach(() => renderVideo({ settings: { resolveForHeadset: true } }));
 
-  it("sends the normalized URL and calls the row Cleaned", async () => {
-    await sendLink(SHORT_YOUTUBE_URL);
+  it.each([
+    [SHORT_YOUTUBE_URL, NORMALIZED_YOUTUBE_URL],
+    [VIDEO_URL, VIDEO_URL],
+  ])("sends %s as %s", async (url, expectedUrl) => {
+    await sendLink(url);
 
-    expect(device.listener.getTexts()).toEqual([NORMALIZED_YOUTUBE_URL]);
-    expect(getButton(/, Cleaned$/)).toBeOnTheScreen();
+    expect(device.listener.getTexts()).toEqual([expectedUrl]);
   });
 
-  it("makes no HTTP request", async () => {
+  it("marks the row of a normalized URL as cleaned", async () => {
+    await sendLink(SHORT_YOUTUBE_URL);
+
+    expect(getButton(/, Cleaned, Sent$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [SHORT_YOUTUBE_URL, /was tidied up/],
+    [VIDEO_URL, /sent as it is/],
+    [
+      "https://www.bilibili.com/festival/gala?bvid=BV1ab4y1c77d",
+      /sent as it is/,
+    ],
+    ["https://www.youtube.com/playlist?list=PL1", /pick one video/],
+    ["http://youtu.be/aqz-KE-bpKQ", /with no resolver\.$/],
+    ["http://video.example/a", /don't play on a headset\.$/],
+  ])("describes the send of %s in one notice", async (url, expectedText) => {
+    await sendLink(url);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(expectedText);
+  });
+
+  it("makes no HTTP request to a resolver address that was removed", async () => {
+    for (const address of ["http://127.0.0.1:1/", ""]) {
+      await pressButton("Settings");
+      await fillField("Resolver address", address);
+      await pressButton("Back");
+    }
+
     await sendLink(SHORT_YOUTUBE_URL);
 
     expect(device.services.fetch).not.toHaveBeenCalled();
-  });
-
-  it("sends another host's link as it is, and says so", async () => {
-    await sendLink(VIDEO_URL);
-
-    expect(device.listener.getTexts()).toEqual([VIDEO_URL]);
-    expect(screen.getByText(/sent as it is/)).toBeOnTheScreen();
   });
 
   it("points to the resolver setting", async () => {
@@ -194,15 +234,20 @@ it("refreshes the status at once on Resume now", async () => {
 });
 
 describe("a shared link", () => {
-  it("fills the field at launch, with no packet or request", async () => {
+  it("fills the field at launch with all of the shared text", async () => {
+    await renderVideo({}, { sharedText: `Look: ${VIDEO_URL}` });
+
+    expect(getField("Video link")).toHaveDisplayValue(`Look: ${VIDEO_URL}`);
+  });
+
+  it("causes no packet or request", async () => {
     const settings = {
       resolveForHeadset: true,
       resolverBaseUrl: "http://127.0.0.1:1/",
     };
 
-    await renderVideo({ settings }, { sharedText: `Look: ${VIDEO_URL}` });
+    await renderVideo({ settings }, { sharedText: VIDEO_URL });
 
-    expect(getField("Video link")).toHaveDisplayValue(VIDEO_URL);
     expect(device.listener.getInputs()).toEqual([]);
     expect(device.services.fetch).not.toHaveBeenCalled();
   });

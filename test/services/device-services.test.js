@@ -1,9 +1,12 @@
 import { getStringAsync } from "expo-clipboard";
-import { impactAsync } from "expo-haptics";
+import { impactAsync, notificationAsync } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { Appearance, Linking } from "react-native";
 
+import { createStandInServices } from "../../dev/services/create-stand-in-services";
+import { createSimulatedConditions } from "../../dev/simulated-conditions";
 import { createDeviceServices } from "../../src/services/device-services";
+import { startTestDevice } from "../harness/test-device";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -13,31 +16,39 @@ jest.mock("expo-speech-recognition", () => ({
     require("../fakes/fake-speech-recognizer").createFakeSpeechRecognizer(),
 }));
 jest.mock("expo-clipboard");
+jest.mock("expo-constants", () => ({ expoConfig: { version: "1.2.3" } }));
 jest.mock("expo-haptics");
 jest.mock("expo-localization");
 
 const services = createDeviceServices();
 
-it("has an adapter for each device capability", () => {
-  expect(Object.keys(services)).toEqual([
-    "appState",
-    "brightness",
-    "clipboard",
-    "clock",
-    "fetch",
-    "foregroundService",
-    "haptics",
-    "keepAwake",
-    "locale",
-    "logger",
-    "mdns",
-    "network",
-    "share",
-    "speech",
-    "storage",
-    "system",
-    "udp",
+// The stand-ins read the page's port, and listen for its events.
+jest.mock("../../dev/server-urls", () => ({}));
+window.addEventListener = () => {};
+
+// AsyncStorage has many more methods than the app calls.
+const STORAGE_METHODS = ["getItem", "setItem", "removeItem", "getAllKeys"];
+
+/** Returns the type that `candidate` has for each member of the device services. */
+function listMemberTypes(candidate) {
+  return Object.entries(services).flatMap(([name, service]) => [
+    `${name}: ${typeof candidate[name]}`,
+    ...(name === "storage" ? STORAGE_METHODS : Object.keys(service)).map(
+      (member) => `${name}.${member}: ${typeof candidate[name]?.[member]}`,
+    ),
   ]);
+}
+
+it("shares its interface with the preview's stand-ins", () => {
+  expect(
+    listMemberTypes(createStandInServices(createSimulatedConditions())),
+  ).toEqual(listMemberTypes(services));
+});
+
+it("shares its interface with the test fakes", async () => {
+  const device = await startTestDevice();
+
+  expect(listMemberTypes(device.services)).toEqual(listMemberTypes(services));
 });
 
 describe("clipboard", () => {
@@ -63,6 +74,14 @@ describe("haptics", () => {
     services.haptics.playSendFeedback();
 
     expect(impactAsync).toHaveBeenCalledWith("light");
+  });
+
+  it("plays the error pattern for a failure", () => {
+    notificationAsync.mockResolvedValue();
+
+    services.haptics.playFailureFeedback();
+
+    expect(notificationAsync).toHaveBeenCalledWith("error");
   });
 });
 

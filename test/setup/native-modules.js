@@ -22,3 +22,9 @@ NativeModules.RNBackgroundActions = {
 };
 
 NativeModules.RNBackgroundTimer = createFakeTimerNativeModule();
+
+NativeModules.KeyboardController = {
+  getConstants: () => ({}),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};

@@ -2,6 +2,7 @@ import Timer from "lucide-react-native/icons/timer";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
+import { selectIsResetOfferShown } from "../../redux/selectors/status-selectors";
 import {
   resetOfferDeclined,
   sessionReset,
@@ -12,7 +13,7 @@ import { TextButton } from "../text-button";
 export function TimerResetBanner() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isResetOffered = useSelector((state) => state.status.isResetOffered);
+  const isResetOffered = useSelector(selectIsResetOfferShown);
   if (!isResetOffered) {
     return null;
   }

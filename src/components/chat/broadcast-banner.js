@@ -1,30 +1,23 @@
-import Pause from "lucide-react-native/icons/pause";
 import Radio from "lucide-react-native/icons/radio";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
+import { useBroadcastActivity } from "../../hooks/use-broadcast-activity";
 import { stopBroadcast } from "../../redux/thunks/status-thunks";
 import { Banner } from "../banner";
 import { TextButton } from "../text-button";
 
-const STATE_PROPS = {
-  broadcasting: { tone: "success", icon: Radio },
-  paused: { tone: "warning", icon: Pause },
-};
-
 export function BroadcastBanner() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const broadcastState = useSelector((state) => state.status.state);
-  if (broadcastState === "idle") {
+  const { isStarted, text, tone } = useBroadcastActivity();
+  if (!isStarted) {
     return null;
   }
   return (
-    <Banner
-      {...STATE_PROPS[broadcastState]}
-      text={t(`chat.broadcast.${broadcastState}`)}
-    >
+    <Banner tone={tone} icon={Radio} text={`${t("tabs.status")} · ${text}`}>
       <TextButton
+        isGuarded
         label={t("status.stop")}
         accessibleName={t("chat.stopBroadcast")}
         onPress={() => dispatch(stopBroadcast())}

@@ -1,55 +1,47 @@
-import MessageCircleOff from "lucide-react-native/icons/message-circle-off";
 import Send from "lucide-react-native/icons/send";
-import Timer from "lucide-react-native/icons/timer";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { composeChatText } from "../../chatbox/status-text";
-import { parseMessageText } from "../../chatbox/text";
+import { TextError } from "../../chatbox/text";
+import { DictationPhase } from "../../constants/states";
+import { LargeTextContext } from "../../contexts/large-text-context";
 import { joinTranscript } from "../../dictation/join-transcript";
-import { useClockSelector } from "../../hooks/use-clock-selector";
-import { useDictation } from "../../hooks/use-dictation";
-import { useIsNarrowScreen } from "../../hooks/use-is-narrow-screen";
-import { selectTimerLine } from "../../redux/selectors/status-selectors";
+import {
+  measureDraft,
+  selectDraftTimerLine,
+  selectMeasuredDraft,
+} from "../../redux/selectors/draft-selectors";
 import { selectDraftText } from "../../redux/slices/draft-slice";
-import { selectIsTimerInChat } from "../../redux/slices/status-slice";
 import { sendDraft, typeDraft } from "../../redux/thunks/draft-thunks";
-import { clearChatbox } from "../../redux/thunks/message-thunks";
 import { Button } from "../button";
 import { CharacterCounter } from "../character-counter";
-import { IconButton } from "../icon-button";
-import { InlineMessage } from "../inline-message";
 import { InputFrame } from "../input-frame";
 import { DictationButton } from "./dictation-button";
-import { DictationNotice } from "./dictation-notice";
-import { DraftLengthNotice } from "./draft-length-notice";
-import { LiveTypingNotice } from "./live-typing-notice";
 
-const selectChatTimerLine = (state, now) =>
-  selectTimerLine(state, now, selectIsTimerInChat(state));
-
-export function Composer() {
+export function Composer({ inputRef, dictation, isShort }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isLargeText = useContext(LargeTextContext);
   const draftText = useSelector(selectDraftText);
-  const timerLine = useClockSelector(selectChatTimerLine);
-  const dictation = useDictation();
-  const isNarrowScreen = useIsNarrowScreen();
+  const measuredDraft = useSelector(selectMeasuredDraft);
+  const timerLine = useSelector(selectDraftTimerLine);
 
-  const isListening = dictation.phase === "listening";
+  const isListening = dictation.phase === DictationPhase.LISTENING;
   const fieldText = joinTranscript(draftText, dictation.transcript);
-  const { text, error } = parseMessageText(fieldText);
-  const outgoingText = error ? text : composeChatText(text, timerLine);
-  const isTimerOmitted = error !== "empty" && outgoingText === text;
+  const { length, error } = isListening
+    ? measureDraft(fieldText, timerLine)
+    : measuredDraft;
 
   return (
-    <View className="gap-2">
+    <View className="flex-row items-end gap-2">
       <InputFrame
+        ref={inputRef}
         label={t("chat.message")}
         placeholder={t("chat.placeholder")}
         value={fieldText}
-        hasError={error === "tooLong" || error === "oversized"}
+        hasError={error === TextError.TOO_LONG || error === TextError.OVERSIZED}
         readOnly={isListening}
         multiline
         enterKeyHint="send"
@@ -57,52 +49,30 @@ export function Composer() {
         textAlignVertical="top"
         onChangeText={(newText) => dispatch(typeDraft(newText))}
         onSubmitEditing={() => dispatch(sendDraft())}
-        className="rounded-3xl"
-        inputClassName="min-h-[88px] px-4 pb-1 pt-4 text-large"
+        className="flex-1 rounded-3xl pb-1.5 pl-4 pr-12"
+        inputClassName={`p-0 pt-2 ${isShort ? "max-h-[86px]" : "max-h-[138px]"} ${isLargeText ? "text-headline" : "text-large"}`}
       >
-        <View className="flex-row flex-wrap items-center justify-end p-2.5 pl-4">
-          <View className="grow">
-            <CharacterCounter
-              length={
-                error === "oversized" ? fieldText.length : outgoingText.length
-              }
-            />
-          </View>
-          <View className="flex-row items-center gap-1.5">
-            <IconButton
-              variant="outlined"
-              icon={MessageCircleOff}
-              label={t("chat.clearChatbox")}
-              onPress={() => dispatch(clearChatbox())}
-            />
-            <DictationButton dictation={dictation} />
-            <Button
-              isPill
-              icon={isNarrowScreen ? null : Send}
-              label={t("chat.send")}
-              disabled={error !== null || isListening}
-              onPress={() => dispatch(sendDraft())}
-            />
-          </View>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => inputRef.current.focus()}
+        >
+          <CharacterCounter length={length} />
+        </Pressable>
+        <View className="absolute bottom-1.5 right-1">
+          <DictationButton dictation={dictation} />
         </View>
       </InputFrame>
-      <DictationNotice dictation={dictation} />
-      <DraftLengthNotice
-        text={outgoingText}
-        error={error}
-        canSend={!isListening}
+      <Button
+        isIconOnly
+        // A second tap finds the field empty.
+        isGuarded={false}
+        icon={Send}
+        label={t("chat.send")}
+        disabled={error !== null || isListening}
+        onPress={() => dispatch(sendDraft())}
+        className="mb-1"
       />
-      <LiveTypingNotice />
-      {timerLine !== "" && (
-        <InlineMessage
-          icon={Timer}
-          text={
-            isTimerOmitted
-              ? t("chat.timerOmitted")
-              : t("chat.timerAppended", { timerLine })
-          }
-        />
-      )}
     </View>
   );
 }

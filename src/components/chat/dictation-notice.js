@@ -1,32 +1,17 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import MicOff from "lucide-react-native/icons/mic-off";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DictationPhase } from "../../constants/states";
 import { useServices } from "../../contexts/services-context";
+import { useSetting } from "../../hooks/use-setting";
 import { Banner } from "../banner";
-import { InlineMessage } from "../inline-message";
 import { TextButton } from "../text-button";
 
-export function DictationNotice({ dictation }) {
+function ErrorBanner({ errorCode, onDownload, onDismiss }) {
   const { t } = useTranslation();
   const { system } = useServices();
-
-  if (!dictation.isAvailable) {
-    return (
-      <InlineMessage icon={MicOff} text={t("dictation.errors.unavailable")} />
-    );
-  }
-  if (dictation.phase === "listening") {
-    return (
-      <Banner tone="danger" icon={AudioLines} text={t("dictation.listening")} />
-    );
-  }
-  const errorCode = dictation.isDenied
-    ? "permissionDenied"
-    : dictation.errorCode;
-  if (!errorCode) {
-    return null;
-  }
   return (
     <Banner
       tone="warning"
@@ -36,15 +21,62 @@ export function DictationNotice({ dictation }) {
       {errorCode === "permissionDenied" && (
         <TextButton
           label={t("dictation.openSystemSettings")}
-          onPress={() => system.openSettings()}
+          onPress={system.openSettings}
         />
       )}
       {errorCode === "modelMissing" && (
-        <TextButton
-          label={t("dictation.download")}
-          onPress={dictation.downloadModel}
-        />
+        <TextButton label={t("dictation.download")} onPress={onDownload} />
       )}
+      <TextButton isGuarded label={t("common.dismiss")} onPress={onDismiss} />
     </Banner>
+  );
+}
+
+function DenialBanner() {
+  const [isDismissed, setIsDismissed] = useState(false);
+  return (
+    !isDismissed && (
+      <ErrorBanner
+        errorCode="permissionDenied"
+        onDismiss={() => setIsDismissed(true)}
+      />
+    )
+  );
+}
+
+/** The phone does not change, so this dismissal is stored. */
+function UnavailableBanner() {
+  const [isDismissed, setIsDismissed] = useSetting("isDictationHintDismissed");
+  return (
+    !isDismissed && (
+      <ErrorBanner
+        errorCode="unavailable"
+        onDismiss={() => setIsDismissed(true)}
+      />
+    )
+  );
+}
+
+export function DictationNotice({ dictation }) {
+  const { t } = useTranslation();
+  if (!dictation.isAvailable) {
+    return <UnavailableBanner />;
+  }
+  if (dictation.isDenied) {
+    return <DenialBanner />;
+  }
+  if (dictation.phase === DictationPhase.LISTENING) {
+    return (
+      <Banner tone="danger" icon={AudioLines} text={t("dictation.listening")} />
+    );
+  }
+  return (
+    dictation.errorCode && (
+      <ErrorBanner
+        errorCode={dictation.errorCode}
+        onDownload={dictation.downloadModel}
+        onDismiss={dictation.dismissError}
+      />
+    )
   );
 }

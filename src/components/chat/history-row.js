@@ -1,24 +1,32 @@
+import Repeat2 from "lucide-react-native/icons/repeat-2";
+import Star from "lucide-react-native/icons/star";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
+import { MessageResult, MessageSource } from "../../constants/states";
 import { useTimestampFormatters } from "../../hooks/use-timestamp-formatters";
+import { selectMessage } from "../../redux/slices/messages-slice";
 import { deleteMessage } from "../../redux/thunks/delete-thunks";
-import { retryMessage } from "../../redux/thunks/message-thunks";
+import { refillDraft } from "../../redux/thunks/draft-thunks";
+import { repeatMessage, retryMessage } from "../../redux/thunks/message-thunks";
+import { savePhrase } from "../../redux/thunks/phrase-thunks";
 import { AppText } from "../app-text";
 import { SwipeRow } from "../swipe-row";
 import { TextButton } from "../text-button";
 
 const RESULT_COLORS = {
-  queued: "accent",
-  sent: "muted",
-  failed: "danger",
-  replaced: "warning",
+  [MessageResult.QUEUED]: "accent",
+  [MessageResult.SENT]: "muted",
+  [MessageResult.FAILED]: "danger",
+  [MessageResult.REPLACED]: "warning",
 };
-const RETRY_LABEL_KEYS = { failed: "common.retry", replaced: "history.resend" };
+const RETRY_LABEL_KEYS = {
+  [MessageResult.FAILED]: "common.retry",
+  [MessageResult.REPLACED]: "history.resend",
+};
 
-export const HistoryRow = memo(function HistoryRow({ message, onRefill }) {
+function MessageRow({ message, focusInput }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatTimestamp } = useTimestampFormatters();
@@ -26,39 +34,64 @@ export const HistoryRow = memo(function HistoryRow({ message, onRefill }) {
 
   // Only a status that consists of the timer line has no text.
   const title = text || t("history.timerOnly");
-  const details = [formatTimestamp(sentAt)];
-  if (source !== "typed") {
-    details.push(t(`history.sources.${source}`));
-  }
+  const time = formatTimestamp(sentAt);
+  const details =
+    source === MessageSource.TYPED
+      ? [time]
+      : [time, t(`history.sources.${source}`)];
   const resultText = t(`history.results.${result}`);
   const retryLabelKey = RETRY_LABEL_KEYS[result];
+  const repeatAction = {
+    label: t("chat.sayAgain"),
+    icon: Repeat2,
+    onPress: () => dispatch(repeatMessage(message)),
+  };
+  const saveAction = {
+    label: t("history.saveAsPhrase"),
+    icon: Star,
+    onPress: () => dispatch(savePhrase(text)),
+  };
+
+  function refillInput() {
+    dispatch(refillDraft(text));
+    focusInput();
+  }
 
   return (
     <SwipeRow
       label={[title, ...details, resultText].join(", ")}
-      hint={t("history.refillHint")}
+      accessibilityHint={t("history.refillHint")}
+      menuTitle={title}
+      actions={text ? [repeatAction, saveAction] : [repeatAction]}
       // A queued row must stay to show whether its message was sent.
-      canDelete={result !== "queued"}
-      onPress={text ? () => onRefill(text) : undefined}
+      canDelete={result !== MessageResult.QUEUED}
+      onPress={text ? refillInput : undefined}
       onDelete={() => dispatch(deleteMessage(id))}
-      action={
+      button={
         retryLabelKey && (
           <TextButton
+            isGuarded
             label={t(retryLabelKey)}
             onPress={() => dispatch(retryMessage(message))}
           />
         )
       }
     >
-      <View className="py-2.5">
-        <AppText numberOfLines={5}>{title}</AppText>
-        <AppText variant="caption" color="muted">
-          {`${details.join(" · ")} · `}
-          <AppText variant="caption" color={RESULT_COLORS[result]}>
-            {resultText}
-          </AppText>
+      <AppText numberOfLines={5} className="mt-2.5">
+        {title}
+      </AppText>
+      <AppText variant="caption" color="muted" className="mb-2.5">
+        {`${details.join(" · ")} · `}
+        <AppText variant="caption" color={RESULT_COLORS[result]}>
+          {resultText}
         </AppText>
-      </View>
+      </AppText>
     </SwipeRow>
   );
+}
+
+/** Selects its own message, so that a new result does not render the list. */
+export const HistoryRow = memo(function HistoryRow({ messageId, focusInput }) {
+  const message = useSelector((state) => selectMessage(state, messageId));
+  return message && <MessageRow message={message} focusInput={focusInput} />;
 });

@@ -3,20 +3,22 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { useSetting } from "../../hooks/use-setting";
-import { selectIsDraftLive } from "../../redux/slices/draft-slice";
-import { Banner } from "../banner";
+import { LiveTypingState } from "../../constants/states";
+import { selectLiveTypingState } from "../../redux/selectors/chatbox-selectors";
+import { InlineMessage } from "../inline-message";
 
 export function LiveTypingNotice() {
   const { t } = useTranslation();
-  const [isLiveTypingOn] = useSetting("liveTyping");
-  const isDraftLive = useSelector(selectIsDraftLive);
-  if (!isLiveTypingOn) {
+  const liveTypingState = useSelector(selectLiveTypingState);
+  if (liveTypingState === LiveTypingState.OFF) {
     return null;
   }
-  return isDraftLive ? (
-    <Banner tone="warning" icon={Eye} text={t("chat.liveTypingOn")} />
-  ) : (
-    <Banner tone="accent" icon={EyeOff} text={t("chat.liveTypingPaused")} />
+  return (
+    <InlineMessage
+      tone={liveTypingState === LiveTypingState.PAUSED ? "muted" : "warning"}
+      icon={liveTypingState === LiveTypingState.ACTIVE ? Eye : EyeOff}
+      text={t(`chat.liveTyping.${liveTypingState}`)}
+      className="py-1.5"
+    />
   );
 }

@@ -1,36 +1,62 @@
-import { router, useNavigation } from "expo-router";
-import Gamepad2 from "lucide-react-native/icons/gamepad-2";
-import { useEffect, useState } from "react";
+import { router } from "expo-router";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { selectIsWifiOn } from "../../redux/slices/device-slice";
+import { useTargetForm } from "../../hooks/use-target-form";
+import { parseLabelField } from "../../network/target-form";
+import { selectHasLocalNetwork } from "../../redux/slices/device-slice";
 import {
   selectHasActiveTarget,
   selectTargets,
 } from "../../redux/slices/targets-slice";
 import { connectToTarget } from "../../redux/thunks/target-thunks";
 import { AppText } from "../app-text";
-import { StorageBanner } from "../banners/storage-banner";
-import { EmptyState } from "../empty-state";
+import { WifiBanner } from "../banners/wifi-banner";
+import { Button } from "../button";
+import { ConnectionTestButton } from "../connection-test/connection-test-button";
+import { Dock } from "../dock";
 import { HeaderActions } from "../navigation/header-actions";
 import { ScreenHeader } from "../navigation/screen-header";
 import { Screen } from "../screen";
 import { ScreenList } from "../scroll-containers";
 import { SectionLabel } from "../section-label";
 import { TextButton } from "../text-button";
+import { FoundGames } from "./found-games";
+import { SavedAddressNotice } from "./saved-address-notice";
 import { SavedTargetRow } from "./saved-target-row";
-import { TargetForm } from "./target-form";
-import { WifiStateCard } from "./wifi-state-card";
+import { TargetFields } from "./target-fields";
+
+function ConnectHeader() {
+  const { t } = useTranslation();
+  const hasTargets = useSelector(selectTargets).length > 0;
+  return (
+    <View>
+      <AppText role="heading" variant="headline" className="mb-1">
+        {t("connect.title")}
+      </AppText>
+      {!hasTargets && <AppText color="muted">{t("connect.intro")}</AppText>}
+      <View className="flex-row flex-wrap gap-x-6">
+        <TextButton
+          label={t("connect.showMeHow")}
+          onPress={() => router.navigate("/instructions")}
+        />
+        <ConnectionTestButton />
+      </View>
+      {hasTargets && <SectionLabel>{t("connect.savedDevices")}</SectionLabel>}
+    </View>
+  );
+}
 
 export function ConnectScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const targets = useSelector(selectTargets);
   const hasActiveTarget = useSelector(selectHasActiveTarget);
-  const isWifiOn = useSelector(selectIsWifiOn);
+  const hasLocalNetwork = useSelector(selectHasLocalNetwork);
+  const form = useTargetForm();
+  const ipInputRef = useRef(null);
   const [hasConnected, setHasConnected] = useState(false);
 
   // An effect, because the root layout admits Chat only after it has rendered
@@ -41,16 +67,37 @@ export function ConnectScreen() {
     }
   }, [hasConnected]);
 
-  function handleConnect(target) {
+  function connectTo(target) {
     dispatch(connectToTarget(target));
     setHasConnected(true);
+  }
+
+  /** A name and kind in the form apply only to a game that is not yet saved. */
+  function connectToGame({ ip, port }) {
+    const isSaved = targets.some(
+      (target) => target.ip === ip && target.port === port,
+    );
+    const label = parseLabelField(form.values.label).label || ip;
+    connectTo(
+      isSaved ? { ip, port } : { ip, port, label, kind: form.values.kind },
+    );
+  }
+
+  function submitForm() {
+    form.showErrors();
+    if (form.target === null) {
+      // Scrolls the form and its errors into view.
+      ipInputRef.current.focus();
+    } else if (hasLocalNetwork) {
+      connectTo(form.target);
+    }
   }
 
   return (
     <Screen>
       <ScreenHeader
         title={t("common.appName")}
-        hasBackButton={hasActiveTarget && navigation.canGoBack()}
+        hasBackButton={hasActiveTarget && !hasConnected}
       >
         <HeaderActions />
       </ScreenHeader>
@@ -59,40 +106,44 @@ export function ConnectScreen() {
         renderItem={({ item }) => (
           <SavedTargetRow
             target={item}
-            canConnect={isWifiOn}
-            onConnect={handleConnect}
+            canConnect={hasLocalNetwork}
+            onConnect={connectTo}
           />
         )}
-        ListHeaderComponent={
+        ListHeaderComponent={ConnectHeader}
+        ListFooterComponent={
           <View className="gap-3">
-            <StorageBanner />
-            <View className="items-start">
-              <AppText role="heading" variant="headline" className="mb-1">
-                {t("connect.title")}
-              </AppText>
-              <AppText color="muted">{t("connect.intro")}</AppText>
-              <TextButton
-                label={t("connect.showMeHow")}
-                onPress={() => router.navigate("/instructions")}
-              />
-            </View>
-            <WifiStateCard />
-            <TargetForm
-              submitLabel={t("connect.submit")}
-              isSubmitDisabled={!isWifiOn}
-              onSubmit={handleConnect}
+            <FoundGames onConnect={connectToGame} />
+            <TargetFields
+              form={form}
+              ipInputRef={ipInputRef}
+              onSubmit={submitForm}
             />
-            <SectionLabel>{t("connect.savedDevices")}</SectionLabel>
+            {targets.length === 0 && (
+              <>
+                <SectionLabel>{t("connect.savedDevices")}</SectionLabel>
+                <AppText variant="caption" color="muted">
+                  {t("connect.emptyTitle")}
+                </AppText>
+              </>
+            )}
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon={Gamepad2}
-            title={t("connect.emptyTitle")}
-            hint={t("connect.emptyHint")}
-          />
-        }
       />
+      <Dock
+        notices={
+          <>
+            <SavedAddressNotice form={form} />
+            <WifiBanner />
+          </>
+        }
+      >
+        <Button
+          label={t("connect.submit")}
+          disabled={!hasLocalNetwork || form.isOversized}
+          onPress={submitForm}
+        />
+      </Dock>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { TargetKind } from "../../constants/states";
 import { Chip } from "../chip";
 import { TARGET_KIND_TILES } from "./target-kinds";
 
@@ -14,7 +15,7 @@ export function KindPicker({ selectedKind, onChange }) {
       aria-label={t("connect.kind")}
       className="flex-row gap-2"
     >
-      {["headset", "pc"].map((kind) => {
+      {[TargetKind.HEADSET, TargetKind.PC].map((kind) => {
         const isSelected = kind === selectedKind;
         return (
           <Chip
@@ -24,7 +25,7 @@ export function KindPicker({ selectedKind, onChange }) {
             isSelected={isSelected}
             icon={isSelected ? Check : TARGET_KIND_TILES[kind].icon}
             label={t(`connect.kinds.${kind}`)}
-            onPress={() => onChange(isSelected ? "unknown" : kind)}
+            onPress={() => onChange(isSelected ? TargetKind.UNKNOWN : kind)}
             className="shrink grow"
           />
         );

@@ -1,15 +1,14 @@
 import { router } from "expo-router";
-import Pencil from "lucide-react-native/icons/pencil";
-import Trash2 from "lucide-react-native/icons/trash-2";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { useTimestampFormatters } from "../../hooks/use-timestamp-formatters";
 import { deleteTarget } from "../../redux/thunks/delete-thunks";
-import { IconButton } from "../icon-button";
+import { EditDeleteButtons } from "../edit-delete-buttons";
 import { Row } from "../row";
 import { Touchable } from "../touchable";
+import { AddressWarning } from "./address-warning";
 import { TARGET_KIND_TILES } from "./target-kinds";
 
 export function SavedTargetRow({ target, canConnect, onConnect }) {
@@ -23,33 +22,30 @@ export function SavedTargetRow({ target, canConnect, onConnect }) {
   const details = [`${ip}:${port}`, usage].filter(Boolean);
 
   return (
-    <View className="flex-row items-center rounded-2xl bg-surface pr-1">
-      <Touchable
-        label={[label, ...details].join(", ")}
-        disabled={!canConnect}
-        onPress={() => onConnect(target)}
-        className="flex-1 pl-4"
-      >
-        <Row
-          {...TARGET_KIND_TILES[kind]}
-          title={label}
-          subtitle={details.join("\n")}
+    <View className="rounded-2xl bg-surface pr-1">
+      <View className="flex-row items-center">
+        <Touchable
+          isGuarded
+          label={[label, ...details].join(", ")}
+          disabled={!canConnect}
+          onPress={() => onConnect(target)}
+          className="flex-1 pl-4"
+        >
+          <Row
+            {...TARGET_KIND_TILES[kind]}
+            title={label}
+            subtitle={details.join("\n")}
+          />
+        </Touchable>
+        <EditDeleteButtons
+          name={label}
+          onEdit={() =>
+            router.navigate({ pathname: "/edit-target", params: { id } })
+          }
+          onDelete={() => dispatch(deleteTarget(id))}
         />
-      </Touchable>
-      <IconButton
-        variant="plain"
-        icon={Pencil}
-        label={t("common.editItem", { name: label })}
-        onPress={() =>
-          router.navigate({ pathname: "/edit-target", params: { id } })
-        }
-      />
-      <IconButton
-        variant="plain"
-        icon={Trash2}
-        label={t("common.deleteItem", { name: label })}
-        onPress={() => dispatch(deleteTarget(id))}
-      />
+      </View>
+      <AddressWarning ip={ip} className="mx-3 mb-3" />
     </View>
   );
 }

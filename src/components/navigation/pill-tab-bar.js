@@ -18,7 +18,7 @@ export function PillTabBar({ state, descriptors, navigation }) {
   return (
     <View
       accessibilityRole={ROLES.bar}
-      className="flex-row rounded-3xl bg-surface p-1.5"
+      className="flex-row rounded-3xl bg-surface p-1"
     >
       {state.routes.map((route, index) => {
         const { title, icon } = descriptors[route.key].options;
@@ -31,7 +31,7 @@ export function PillTabBar({ state, descriptors, navigation }) {
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
-            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-[18px] px-1.5 ${isSelected ? "bg-primary-tint" : ""}`}
+            className={`shrink grow flex-row items-center justify-center gap-1.5 rounded-[20px] px-1.5 ${isSelected ? "bg-primary-tint" : ""}`}
           >
             {!isNarrowScreen && <Icon icon={icon} color={color} size={18} />}
             <AppText

@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
+import { useGoBack } from "../../hooks/use-go-back";
 import { AppText } from "../app-text";
 import { IconButton } from "../icon-button";
-import { goBack } from "./go-back";
 
 export function ScreenHeader({ title, hasBackButton = true, children }) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   return (
     <View className="flex-row items-center gap-3 px-4 py-2">
       {hasBackButton && (

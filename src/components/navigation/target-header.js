@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { ConnectionStatus } from "../../constants/states";
+import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/use-announcement";
 import { useIsNarrowScreen } from "../../hooks/use-is-narrow-screen";
-import { selectIsWifiOn } from "../../redux/slices/device-slice";
-import { MAX_HEADER_FONT_SCALE } from "../../constants/theme";
+import { selectHasLocalNetwork } from "../../redux/slices/device-slice";
 import { AppText } from "../app-text";
 import { TARGET_KIND_TILES } from "../connect/target-kinds";
 import { Icon } from "../icon";
@@ -16,14 +17,21 @@ import { Touchable } from "../touchable";
 import { HeaderActions } from "./header-actions";
 
 const DOT_CLASSES = {
-  ready: "bg-success",
+  found: "bg-success",
+  ready: "bg-accent",
   disconnected: "bg-muted",
   noWifi: "bg-warning",
   error: "bg-danger",
 };
 
-const selectDisplayedStatus = (state) =>
-  selectIsWifiOn(state) ? state.connection.status : "noWifi";
+/** Returns a key of DOT_CLASSES. */
+function selectDisplayedStatus(state) {
+  const { status, foundGame } = state.connection;
+  if (!selectHasLocalNetwork(state)) {
+    return "noWifi";
+  }
+  return foundGame && status === ConnectionStatus.READY ? "found" : status;
+}
 
 export function TargetHeader({ target }) {
   const { t } = useTranslation();

@@ -1,29 +1,22 @@
+import ALargeSmall from "lucide-react-native/icons/a-large-small";
 import Languages from "lucide-react-native/icons/languages";
 import Mic from "lucide-react-native/icons/mic";
 import Sun from "lucide-react-native/icons/sun";
 import SunMoon from "lucide-react-native/icons/sun-moon";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { THEME_NAMES } from "../../constants/theme";
-import { useServices } from "../../contexts/services-context";
+import { useDictationLanguageOptions } from "../../hooks/use-dictation-language-options";
 import { getLanguageName } from "../../lang/language-names";
 import { LANGUAGE_CODES } from "../../lang/languages";
 import { RowGroup } from "../row-group";
+import { SettingPicker } from "../setting-picker";
 import { SettingSwitch } from "../setting-switch";
-import { SettingPicker } from "./setting-picker";
 
 export function AppSettings() {
   const { t } = useTranslation();
-  const { speech } = useServices();
-  const [dictationLocales, setDictationLocales] = useState([]);
-
-  useEffect(() => {
-    speech
-      .getSupportedLocales()
-      .then((locales) => setDictationLocales([...locales].sort()));
-  }, [speech]);
-
+  const dictationOptions = useDictationLanguageOptions();
+  const systemLabel = t("settings.system");
   return (
     <RowGroup>
       <SettingPicker
@@ -31,24 +24,28 @@ export function AppSettings() {
         icon={Languages}
         tint="green"
         title={t("settings.language")}
-        values={LANGUAGE_CODES}
-        getValueLabel={getLanguageName}
+        values={["system", ...LANGUAGE_CODES]}
+        getValueLabel={(value) =>
+          value === "system" ? systemLabel : getLanguageName(value)
+        }
       />
-      <SettingPicker
-        name="dictationLocale"
-        icon={Mic}
-        tint="cyan"
-        title={t("settings.dictationLanguage")}
-        values={dictationLocales}
-        getValueLabel={getLanguageName}
-      />
+      <SettingPicker icon={Mic} tint="cyan" {...dictationOptions} />
       <SettingPicker
         name="appearance"
         icon={SunMoon}
         tint="violet"
         title={t("settings.appearance")}
-        values={THEME_NAMES}
-        getValueLabel={(theme) => t(`settings.themes.${theme}`)}
+        values={["system", ...THEME_NAMES]}
+        getValueLabel={(value) =>
+          value === "system" ? systemLabel : t(`settings.themes.${value}`)
+        }
+      />
+      <SettingSwitch
+        name="largeChatText"
+        icon={ALargeSmall}
+        tint="blue"
+        title={t("settings.largeChatText")}
+        subtitle={t("settings.largeChatTextHint")}
       />
       <SettingSwitch
         name="keepChatAwake"

@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,21 +8,27 @@ import { useServices } from "../../contexts/services-context";
 import { useSetting } from "../../hooks/use-setting";
 import { getOversizedMessage } from "../../lang/oversized-message";
 import { toastShown } from "../../redux/slices/toast-slice";
+import { testResolver } from "../../redux/thunks/resolver-thunks";
 import { parseResolverAddress } from "../../video/resolver-address";
 import { InlineMessage } from "../inline-message";
+import { TextButton } from "../text-button";
 import { UrlField } from "../text-field";
+import { ResolverTestResult } from "./resolver-test-result";
 
 /**
- * Saves when editing ends, not on each keystroke: the start of an address can
- * be a valid address on somebody else's host.
+ * Saves when the player ends editing, not on a keystroke or on leaving the app:
+ * the start of an address can be a valid address on somebody else's host.
  */
 export function ResolverField() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { appState } = useServices();
   const [resolverBaseUrl, setResolverBaseUrl] = useSetting("resolverBaseUrl");
   const [text, setText] = useState(resolverBaseUrl ?? "");
+  const [lastTest, setLastTest] = useState(null);
   const { url, error } = parseResolverAddress(text);
+  const test = lastTest?.url === url ? lastTest : null;
   const isTypingScheme =
     "https://".startsWith(text) || "http://".startsWith(text);
   const errorText =
@@ -30,13 +37,19 @@ export function ResolverField() {
       : t("settings.resolverInvalid");
 
   function saveIfValid() {
-    if (!error) {
+    if (!error && appState.isForeground()) {
       setResolverBaseUrl(url);
     }
   }
 
-  const handleAppStateChange = useEffectEvent(saveIfValid);
-  const handleUnmount = useEffectEvent(() => {
+  async function runTest() {
+    saveIfValid();
+    setLastTest({ url, reply: null });
+    const reply = await dispatch(testResolver(url));
+    setLastTest((current) => (current.url === url ? { url, reply } : current));
+  }
+
+  const handleScreenRemoval = useEffectEvent(() => {
     saveIfValid();
     if (error) {
       dispatch(
@@ -45,13 +58,10 @@ export function ResolverField() {
     }
   });
 
-  useEffect(() => {
-    const unsubscribe = appState.subscribe(() => handleAppStateChange());
-    return () => {
-      unsubscribe();
-      handleUnmount();
-    };
-  }, [appState]);
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => handleScreenRemoval()),
+    [navigation],
+  );
 
   return (
     <View className="gap-2">
@@ -61,7 +71,15 @@ export function ResolverField() {
         error={error && !isTypingScheme && errorText}
         onChangeText={setText}
         onBlur={saveIfValid}
-      />
+      >
+        <TextButton
+          isGuarded
+          label={t("resolver.test")}
+          disabled={!url || test?.reply === null}
+          onPress={runTest}
+        />
+      </UrlField>
+      {test && <ResolverTestResult reply={test.reply} />}
       <InlineMessage text={t("settings.resolverHint")} />
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../contexts/services-context";
 import { AppText } from "../app-text";
+import { Dock } from "../dock";
 import { ScreenHeader } from "../navigation/screen-header";
 import { Row } from "../row";
 import { RowGroup } from "../row-group";
@@ -12,6 +13,7 @@ import { SectionLabel } from "../section-label";
 import { AppSettings } from "./app-settings";
 import { ChatboxSettings } from "./chatbox-settings";
 import { ClearHistoryRow } from "./clear-history-row";
+import { CopyDiagnosticsRow } from "./copy-diagnostics-row";
 import { ResolverField } from "./resolver-field";
 
 export function SettingsScreen() {
@@ -34,6 +36,7 @@ export function SettingsScreen() {
             title={t("settings.privacyTitle")}
             subtitle={t("settings.privacyText")}
           />
+          <CopyDiagnosticsRow />
           <ClearHistoryRow />
         </RowGroup>
         <AppText variant="caption" color="muted" className="mt-2 text-center">
@@ -42,6 +45,7 @@ export function SettingsScreen() {
           {t("settings.disclaimer")}
         </AppText>
       </ScreenScrollView>
+      <Dock />
     </Screen>
   );
 }

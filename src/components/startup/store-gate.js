@@ -6,9 +6,9 @@ import { ThemeRoot } from "./theme-root";
 
 /** Creates no store, and so writes nothing, until the stored state is known. */
 export function StoreGate({ children }) {
-  const { storage } = useServices();
+  const services = useServices();
   const { storedState, hasFailed, retryRead, skipRead } =
-    useStoredState(storage);
+    useStoredState(services);
 
   if (storedState !== undefined) {
     return <StoreProvider storedState={storedState}>{children}</StoreProvider>;

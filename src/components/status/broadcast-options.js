@@ -1,9 +1,9 @@
 import Clock from "lucide-react-native/icons/clock";
+import FoldHorizontal from "lucide-react-native/icons/fold-horizontal";
 import Timer from "lucide-react-native/icons/timer";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
-import { useClockSelector } from "../../hooks/use-clock-selector";
 import { useTimestampFormatters } from "../../hooks/use-timestamp-formatters";
 import {
   intervalChanged,
@@ -13,8 +13,10 @@ import {
 import { IntervalSlider } from "../interval-slider";
 import { Row } from "../row";
 import { RowGroup } from "../row-group";
+import { SettingSwitch } from "../setting-switch";
 import { SwitchRow } from "../switch-row";
 import { TextButton } from "../text-button";
+import { BackgroundSwitch } from "./background-switch";
 import { ForeverSwitch } from "./forever-switch";
 
 export function BroadcastOptions() {
@@ -23,9 +25,8 @@ export function BroadcastOptions() {
   const { formatDayAndTime } = useTimestampFormatters();
   const showTimer = useSelector((state) => state.status.showTimer);
   const intervalSec = useSelector((state) => state.status.intervalSec);
-  const sessionStart = useClockSelector(
-    ({ status }) =>
-      status.sessionStartedAt && formatDayAndTime(status.sessionStartedAt),
+  const sessionStartedAt = useSelector(
+    (state) => state.status.sessionStartedAt,
   );
 
   return (
@@ -42,11 +43,15 @@ export function BroadcastOptions() {
         icon={Clock}
         tint="violet"
         title={t("status.sessionStarted")}
-        subtitle={sessionStart ?? t("status.sessionNotStarted")}
+        subtitle={
+          sessionStartedAt
+            ? formatDayAndTime(sessionStartedAt)
+            : t("status.sessionNotStarted")
+        }
       >
         <TextButton
           label={t("status.reset")}
-          disabled={sessionStart === null}
+          disabled={sessionStartedAt === null}
           onPress={() => dispatch(sessionReset())}
         />
       </Row>
@@ -54,6 +59,14 @@ export function BroadcastOptions() {
         label={t("status.interval")}
         intervalSec={intervalSec}
         onChange={(value) => dispatch(intervalChanged(value))}
+      />
+      <BackgroundSwitch />
+      <SettingSwitch
+        name="slimBubble"
+        icon={FoldHorizontal}
+        tint="blue"
+        title={t("status.slimBubble")}
+        subtitle={t("status.slimBubbleHint")}
       />
     </RowGroup>
   );

@@ -6,22 +6,25 @@ import { Pressable } from "react-native";
 import { useSelector } from "react-redux";
 
 import { MAX_LINE_COUNT } from "../../chatbox/protocol";
+import { wrapLines } from "../../chatbox/wrap-lines";
 import { useServices } from "../../contexts/services-context";
-import { useClockSelector } from "../../hooks/use-clock-selector";
-import {
-  selectBroadcastStateKey,
-  selectOutgoingStatus,
-} from "../../redux/selectors/status-selectors";
+import { useBroadcastActivity } from "../../hooks/use-broadcast-activity";
+import { useGoBack } from "../../hooks/use-go-back";
+import { useToastText } from "../../hooks/use-toast-text";
+import { selectLastSentInput } from "../../redux/slices/chatbox-slice";
 import { AppText } from "../app-text";
-import { goBack } from "../navigation/go-back";
 
 const LONG_PRESS_MS = 800;
 
 export function DimScreen() {
   const { t } = useTranslation();
   const { brightness } = useServices();
-  const stateKey = useSelector(selectBroadcastStateKey);
-  const statusText = useClockSelector(selectOutgoingStatus);
+  const { text: activityText } = useBroadcastActivity();
+  const sentText = useSelector(
+    (state) => selectLastSentInput(state)?.text ?? "",
+  );
+  const toastText = useToastText();
+  const goBack = useGoBack();
 
   useFocusEffect(
     useCallback(() => {
@@ -40,11 +43,11 @@ export function DimScreen() {
       onAccessibilityEscape={goBack}
       delayLongPress={LONG_PRESS_MS}
       onLongPress={goBack}
-      className="flex-1 items-center justify-center gap-4 bg-black px-8"
+      className="flex-1 items-center justify-center gap-4 bg-black px-3"
     >
       <StatusBar hidden />
       <AppText variant="label" color="on-black" className="text-center">
-        {t(stateKey)}
+        {activityText}
       </AppText>
       <AppText
         variant="large"
@@ -52,8 +55,13 @@ export function DimScreen() {
         numberOfLines={MAX_LINE_COUNT}
         className="text-center"
       >
-        {statusText}
+        {wrapLines(sentText).join("\n")}
       </AppText>
+      {toastText && (
+        <AppText role="alert" color="on-black" className="text-center">
+          {toastText}
+        </AppText>
+      )}
       <AppText variant="caption" color="on-black" className="mt-8 text-center">
         {t("dim.exitHint")}
       </AppText>

@@ -1,46 +1,42 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { useSelector } from "react-redux";
 
-import { useThemeColors } from "../../contexts/theme-context";
-import { useClockSelector } from "../../hooks/use-clock-selector";
-import { selectOutgoingStatus } from "../../redux/selectors/status-selectors";
+import { useBroadcastActivity } from "../../hooks/use-broadcast-activity";
+import {
+  selectIsFieldPreviewed,
+  selectStatusPreview,
+} from "../../redux/selectors/status-selectors";
+import { selectIsRotating } from "../../redux/slices/saved-statuses-slice";
 import { AppText } from "../app-text";
-import { LineLimitWarning } from "../line-limit-warning";
+import { BubbleCard, ChatboxBubble } from "../chatbox-bubble";
 
 export function StatusPreview() {
   const { t } = useTranslation();
-  const colors = useThemeColors();
-  const text = useClockSelector(selectOutgoingStatus);
+  const { text } = useSelector(selectStatusPreview);
+  const { isStarted } = useBroadcastActivity();
+  const isFieldPreviewed = useSelector(selectIsFieldPreviewed);
+  const isRotating = useSelector(selectIsRotating);
+  const hasUnsentEdit = isStarted && isFieldPreviewed;
+
+  function getCaption() {
+    if (hasUnsentEdit) {
+      return t("status.notSentYet");
+    }
+    return isRotating && !isFieldPreviewed
+      ? t("status.nextInRotation")
+      : t("status.previewCaption");
+  }
+
   return (
-    <>
-      <View className="items-center overflow-hidden rounded-2xl bg-surface px-4 py-3.5">
-        <LinearGradient
-          colors={[colors["primary-tint"], colors["primary-clear"]]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
-        />
-        <View className="min-w-36 max-w-full rounded-2xl bg-bubble px-6 py-2.5">
-          <AppText
-            variant={text ? "large" : "body"}
-            color={text ? "on-primary" : "on-black"}
-            className="text-center"
-          >
-            {text || t("status.previewEmpty")}
-          </AppText>
-        </View>
-        <View aria-hidden className="-mt-px">
-          <Svg width={16} height={8}>
-            <Path d="M0 0h16L8 8z" fill={colors.bubble} />
-          </Svg>
-        </View>
-        <AppText variant="caption" color="muted" className="mt-1">
-          {t("status.previewCaption")}
-        </AppText>
-      </View>
-      <LineLimitWarning text={text} />
-    </>
+    <BubbleCard className="py-2">
+      <ChatboxBubble text={text} placeholder={t("status.previewEmpty")} />
+      <AppText
+        variant="caption"
+        color={hasUnsentEdit ? "warning" : "muted"}
+        className="text-center"
+      >
+        {getCaption()}
+      </AppText>
+    </BubbleCard>
   );
 }

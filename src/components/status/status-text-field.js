@@ -1,88 +1,92 @@
-import { router } from "expo-router";
-import Bookmark from "lucide-react-native/icons/bookmark";
-import Repeat from "lucide-react-native/icons/repeat";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
-import {
-  ELAPSED_PLACEHOLDER,
-  TIME_PLACEHOLDER,
-} from "../../chatbox/status-text";
+import { MAX_LINE_COUNT, MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
+import { exceedsLineLimit } from "../../chatbox/text-layout";
 import { isOversized } from "../../constants/limits";
-import { useClockSelector } from "../../hooks/use-clock-selector";
+import { useCursorInsertion } from "../../hooks/use-cursor-insertion";
 import { getOversizedMessage } from "../../lang/oversized-message";
-import { selectStatusLength } from "../../redux/selectors/status-selectors";
+import { selectStatusPreview } from "../../redux/selectors/status-selectors";
 import { getFieldText } from "../../redux/slices/field-text";
-import { selectRotatedStatus } from "../../redux/slices/saved-statuses-slice";
 import { statusTextChanged } from "../../redux/slices/status-slice";
 import { CharacterCounter } from "../character-counter";
-import { Chip } from "../chip";
-import { IconButton } from "../icon-button";
 import { InlineMessage } from "../inline-message";
-import { TextField } from "../text-field";
+import { InputFrame } from "../input-frame";
+import { TextButton } from "../text-button";
+import { InsertDialog } from "./insert-dialog";
 
-const PLACEHOLDER_HINT_KEYS = {
-  [TIME_PLACEHOLDER]: "status.insertTime",
-  [ELAPSED_PLACEHOLDER]: "status.insertElapsed",
-};
+function LengthNotice({ isFieldOversized, preview }) {
+  const { t } = useTranslation();
+  if (isFieldOversized) {
+    return <InlineMessage tone="danger" text={getOversizedMessage(t)} />;
+  }
+  if (preview.length > MAX_MESSAGE_LENGTH) {
+    return (
+      <InlineMessage
+        tone="warning"
+        text={t("status.truncated", { max: MAX_MESSAGE_LENGTH })}
+      />
+    );
+  }
+  return (
+    exceedsLineLimit(preview.text) && (
+      <InlineMessage
+        tone="warning"
+        text={t("text.tooManyLines", { max: MAX_LINE_COUNT })}
+      />
+    )
+  );
+}
 
 export function StatusTextField() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const fieldText = useSelector((state) => getFieldText(state.status));
-  const statusLength = useClockSelector(selectStatusLength);
-  const isRotating = useSelector(
-    (state) => selectRotatedStatus(state) !== null,
+  const preview = useSelector(selectStatusPreview);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { inputProps, insertText } = useCursorInsertion(fieldText, (text) =>
+    dispatch(statusTextChanged(text)),
   );
   const isFieldOversized = isOversized(fieldText);
 
-  function appendPlaceholder(placeholder) {
-    const separator = /\S/.test(fieldText.slice(-1)) ? " " : "";
-    dispatch(statusTextChanged(fieldText + separator + placeholder));
+  function handleInsert(text) {
+    setIsDialogOpen(false);
+    insertText(text);
   }
 
   return (
     <View className="gap-2">
-      <TextField
+      <InputFrame
+        {...inputProps}
         multiline
         label={t("status.text")}
         placeholder={t("status.placeholder")}
-        value={fieldText}
-        error={isFieldOversized && getOversizedMessage(t)}
-        counter={
+        hasError={isFieldOversized}
+        textAlignVertical="top"
+        className="rounded-2xl px-4"
+        inputClassName="max-h-[100px] min-h-11 p-0 pt-3 text-body"
+      >
+        <View className="flex-row items-center justify-between gap-2">
+          <TextButton
+            icon={Plus}
+            label={t("status.insert")}
+            onPress={() => setIsDialogOpen(true)}
+          />
           <CharacterCounter
-            length={isFieldOversized ? fieldText.length : statusLength}
+            length={isFieldOversized ? fieldText.length : preview.length}
           />
-        }
-        onChangeText={(text) => dispatch(statusTextChanged(text))}
-      />
-      {statusLength > MAX_MESSAGE_LENGTH && !isFieldOversized && (
-        <InlineMessage
-          tone="warning"
-          text={t("status.truncated", { max: MAX_MESSAGE_LENGTH })}
+        </View>
+      </InputFrame>
+      <LengthNotice isFieldOversized={isFieldOversized} preview={preview} />
+      {isDialogOpen && (
+        <InsertDialog
+          onInsert={handleInsert}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
-      {isRotating && (
-        <InlineMessage icon={Repeat} text={t("status.rotating")} />
-      )}
-      <View className="flex-row flex-wrap gap-2">
-        <IconButton
-          variant="accent"
-          icon={Bookmark}
-          label={t("savedStatuses.title")}
-          onPress={() => router.navigate("/saved-statuses")}
-        />
-        {Object.entries(PLACEHOLDER_HINT_KEYS).map(([placeholder, hintKey]) => (
-          <Chip
-            key={placeholder}
-            label={placeholder}
-            accessibilityHint={t(hintKey)}
-            onPress={() => appendPlaceholder(placeholder)}
-          />
-        ))}
-      </View>
     </View>
   );
 }

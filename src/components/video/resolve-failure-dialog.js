@@ -2,22 +2,25 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import { videoFeedbackChanged } from "../../redux/slices/video-form-slice";
-import { sendVideoUrl } from "../../redux/thunks/video-thunks";
+import { sendVideoLink } from "../../redux/thunks/video-thunks";
 import { ConfirmDialog } from "../confirm-dialog";
 
 export function ResolveFailureDialog() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const unresolvedUrl = useSelector((state) => state.videoForm.unresolvedUrl);
-  if (!unresolvedUrl) {
+  const failure = useSelector((state) => state.videoForm.resolveFailure);
+  if (!failure) {
     return null;
   }
+  const cause = t(`resolver.errors.${failure.code}`, {
+    status: failure.status,
+  });
   return (
     <ConfirmDialog
       title={t("video.resolveFailedTitle")}
-      message={t("video.resolveFailedText")}
+      message={`${cause} ${t("video.resolveFailedText")}`}
       confirmLabel={t("video.sendOriginal")}
-      onConfirm={() => dispatch(sendVideoUrl(unresolvedUrl))}
+      onConfirm={() => dispatch(sendVideoLink(failure.link))}
       onClose={() => dispatch(videoFeedbackChanged({}))}
     />
   );

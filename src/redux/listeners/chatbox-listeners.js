@@ -1,107 +1,125 @@
-import { createSelector } from "@reduxjs/toolkit";
-
 import { composeInput } from "../../chatbox/compose-input";
 import { planNextSend } from "../../chatbox/plan-next-send";
+import { CHATBOX_INPUT_ADDRESS } from "../../chatbox/protocol";
 import {
-  BroadcastState,
-  MessageResult,
-  SendKind,
-} from "../../constants/states";
+  selectBackgroundExpiryMs,
+  selectPlannerState,
+} from "../selectors/chatbox-selectors";
 import {
-  selectExpectedBroadcastState,
   selectOutgoingStatus,
   selectTimerLine,
 } from "../selectors/status-selectors";
 import {
+  holdsExpired,
   inputFailed,
   inputSent,
-  linkHoldEnded,
-  liveTextCanceled,
-  refreshSkipped,
-  selectIsSendingChunks,
+  liveTextChanged,
+  selectNextHoldExpiryMs,
+  selectOutbox,
   sendStarted,
 } from "../slices/chatbox-slice";
-import { selectIsWifiOn } from "../slices/device-slice";
-import { selectIsDraftLive } from "../slices/draft-slice";
-import { sendChatboxInput } from "../thunks/packet-thunks";
+import { selectHasLocalNetwork } from "../slices/device-slice";
+import { selectActiveAddress } from "../slices/targets-slice";
+import { cancelEntries } from "../thunks/message-thunks";
+import { sendTrackedPacket } from "../thunks/packet-thunks";
 import { watchSelector } from "./listener-patterns";
 
-const selectPlannerState = createSelector(
-  [
-    (state) => state.chatbox,
-    (state) =>
-      selectExpectedBroadcastState(state) === BroadcastState.BROADCASTING
-        ? state.status.intervalSec * 1000
-        : null,
-    selectIsWifiOn,
-  ],
-  (chatbox, refreshIntervalMs, isWifiOn) => ({
-    ...chatbox,
-    refreshIntervalMs,
-    isWifiOn,
-  }),
-);
-
-async function sendInput(send, { dispatch, getState }) {
-  const startedAtMs = performance.now();
-  const getStatusText = () => selectOutgoingStatus(getState(), Date.now());
-  if (send.kind === SendKind.STATUS_REFRESH && getStatusText() === "") {
-    dispatch(refreshSkipped({ nowMs: startedAtMs }));
-    return;
-  }
-  dispatch(sendStarted({ send, nowMs: startedAtMs }));
-  const { settings, connection } = getState();
-  const input = composeInput(send, {
-    timerLine: selectTimerLine(getState(), Date.now(), true),
-    getStatusText,
-    notifyOnRefresh: settings.notifySound && settings.notifyOnRefresh,
+async function sendInput(send, startedAtMs, { dispatch, getState }) {
+  const state = getState();
+  const { text, packetText, sendImmediately, notify } = composeInput(send, {
+    timerLine: selectTimerLine(state, Date.now()),
+    getStatusText: () => selectOutgoingStatus(state, Date.now()),
+    settings: state.settings,
   });
-  const result = await dispatch(sendChatboxInput(input));
-  const nowMs = performance.now();
-  dispatch(
-    result === MessageResult.SENT
-      ? inputSent({ send, startedAtMs, nowMs })
-      : inputFailed({
-          send,
-          nowMs,
-          unsentChunks: getState().chatbox.unsentChunks,
-          isWifiOn: selectIsWifiOn(getState()),
-          wasRefreshFailing: connection.isRefreshFailing,
-        }),
+  const delivery = dispatch(
+    sendTrackedPacket(CHATBOX_INPUT_ADDRESS, [
+      packetText,
+      sendImmediately,
+      notify,
+    ]),
   );
+  dispatch(sendStarted({ send, startedAtMs }));
+
+  if (await delivery) {
+    dispatch(inputSent({ send, text, startedAtMs }));
+  } else {
+    dispatch(
+      inputFailed({
+        send,
+        hasLocalNetwork: selectHasLocalNetwork(getState()),
+        wasRefreshFailing: state.connection.isRefreshFailing,
+      }),
+    );
+  }
 }
 
 /** The sender: the only code that sends /chatbox/input. */
-export function addChatboxListeners(listeners) {
-  let timeoutId;
+export function addChatboxListeners(listeners, clock) {
+  let timer = null;
 
-  function runSender(api) {
-    const { clock } = api.extra.services;
-    const state = selectPlannerState(api.getState());
-    const nowMs = performance.now();
-    const linkHoldUntilMs = state.linkHoldUntilMs ?? Infinity;
-    const { send, planAtMs } = planNextSend(state, nowMs);
-    const wakeAtMs = Math.min(planAtMs, linkHoldUntilMs);
-    clock.clearTimeout(timeoutId);
-    if (linkHoldUntilMs <= nowMs) {
-      api.dispatch(linkHoldEnded());
-    } else if (send) {
-      sendInput(send, api);
-    } else if (wakeAtMs < Infinity) {
-      timeoutId = clock.setTimeout(() => runSender(api), wakeAtMs - nowMs);
+  function setTimer(deadlineMs, api) {
+    if (deadlineMs === (timer?.deadlineMs ?? Infinity)) {
+      return;
+    }
+    const previousTimer = timer;
+    timer = null;
+    if (deadlineMs < Infinity) {
+      const timeoutId = clock.setTimeout(() => {
+        timer = null;
+        runSender(api);
+      }, deadlineMs - performance.now());
+      timer = { deadlineMs, timeoutId };
+    }
+    // Cleared last, so that the clock never releases its wake lock in between.
+    if (previousTimer) {
+      clock.clearTimeout(previousTimer.timeoutId);
     }
   }
 
-  watchSelector(listeners, selectIsDraftLive, (isDraftLive, { dispatch }) => {
-    if (!isDraftLive) {
-      dispatch(liveTextCanceled());
+  // Each dispatch changes the planner's state, which runs the sender again.
+  function runSender(api) {
+    const state = api.getState();
+    // A target switch takes several actions, and nothing may be sent between them.
+    if (state.chatbox.address !== selectActiveAddress(state)) {
+      return;
     }
-  });
+    const nowMs = performance.now();
+    const entryExpiryMs = Math.min(
+      ...selectOutbox(state).map(({ expiresAtMs }) => expiresAtMs),
+    );
+    const holdExpiryMs = selectNextHoldExpiryMs(state);
+    const { send, planAtMs } = planNextSend(selectPlannerState(state), nowMs);
 
-  // Five chunks can outlast the screen timeout, and a lock would cancel them.
-  watchSelector(listeners, selectIsSendingChunks, (isSending, { extra }) => {
-    extra.services.keepAwake.setActive("chunked-send", isSending);
-  });
+    if (entryExpiryMs <= nowMs) {
+      api.dispatch(cancelEntries(({ expiresAtMs }) => expiresAtMs <= nowMs));
+    } else if (holdExpiryMs <= nowMs) {
+      api.dispatch(holdsExpired());
+    } else if (send) {
+      sendInput(send, nowMs, api);
+    } else {
+      // Android's monotonic clock stops in sleep, so without a pending timer a
+      // display duration could still be running hours later.
+      const backgroundExpiryMs = selectBackgroundExpiryMs(state);
+      const deadlines = [
+        planAtMs,
+        entryExpiryMs,
+        holdExpiryMs,
+        backgroundExpiryMs,
+      ];
+      setTimer(
+        Math.min(...deadlines.filter((deadlineMs) => deadlineMs > nowMs)),
+        api,
+      );
+    }
+  }
+
+  watchSelector(
+    listeners,
+    (state) => state.draft.liveText ?? "",
+    (text, { dispatch }) => {
+      dispatch(liveTextChanged({ text }));
+    },
+  );
 
   watchSelector(listeners, selectPlannerState, (_state, api) => runSender(api));
 }

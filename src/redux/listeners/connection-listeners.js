@@ -1,31 +1,35 @@
-import { connectionReset } from "../slices/connection-slice";
-import { selectIsWifiOn, selectNetwork } from "../slices/device-slice";
+import { ConnectionStatus } from "../../constants/states";
+import { activeAddressChanged } from "../shared-actions";
+import { chunkedSendPaused } from "../slices/chatbox-slice";
+import { gameQueryRequested } from "../slices/connection-slice";
+import { selectLocalNetwork } from "../slices/device-slice";
 import { selectActiveAddress } from "../slices/targets-slice";
-import { cancelPendingMessages } from "../thunks/message-thunks";
+import { cancelEntries } from "../thunks/message-thunks";
 import { probeActiveTarget } from "../thunks/packet-thunks";
 import { stopBroadcast } from "../thunks/status-thunks";
 import { watchSelector } from "./listener-patterns";
 
 export function addConnectionListeners(listeners) {
-  watchSelector(listeners, selectNetwork, (_network, { extra }) => {
-    extra.services.udp.discardSocket();
-  });
-
   watchSelector(listeners, selectActiveAddress, (address, { dispatch }) => {
-    dispatch(cancelPendingMessages());
-    dispatch(connectionReset());
+    dispatch(cancelEntries());
     if (address === null) {
       dispatch(stopBroadcast());
     }
+    dispatch(activeAddressChanged(address));
   });
 
   watchSelector(
     listeners,
-    selectIsWifiOn,
-    (isWifiOn, { dispatch, getState }) => {
-      if (isWifiOn && getState().connection.status !== "ready") {
-        dispatch(probeActiveTarget());
+    selectLocalNetwork,
+    (network, { dispatch, getState, extra }) => {
+      extra.services.udp.discardSocket();
+      if (network === null) {
+        dispatch(chunkedSendPaused());
       }
+      const needsProbe =
+        network !== null &&
+        getState().connection.status !== ConnectionStatus.READY;
+      dispatch(needsProbe ? probeActiveTarget() : gameQueryRequested());
     },
   );
 }

@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { FLUSH } from "redux-persist";
 
+import { SLICE_SCHEMAS } from "../persistence/slice-schemas";
+import { appBackgrounded } from "../shared-actions";
 import { draftTyped } from "../slices/draft-slice";
 import { defaultIntervalChanged } from "../slices/settings-slice";
 import { intervalChanged, statusTextChanged } from "../slices/status-slice";
@@ -12,23 +13,32 @@ const isContinuousInput = isAnyOf(
   defaultIntervalChanged,
 );
 
+function hasPersistedChange(state, previousState) {
+  return Object.keys(SLICE_SCHEMAS).some(
+    (name) =>
+      state[name] !== previousState[name] &&
+      Object.keys(SLICE_SCHEMAS[name]).some(
+        (field) => state[name][field] !== previousState[name][field],
+      ),
+  );
+}
+
 /**
- * Writes every change at once, except keystrokes and slider drags. This includes
- * backgrounding, after which Android no longer runs the throttle's timer.
+ * Writes every change at once, except keystrokes and slider drags. It also writes
+ * on backgrounding, after which Android no longer runs the throttle's timer.
  */
-export function addPersistenceListeners(listeners, persistor) {
+export function addPersistenceListeners(listeners) {
   listeners.startListening({
     predicate: (action, state, previousState) =>
-      state !== previousState &&
-      action.type !== FLUSH &&
-      !isContinuousInput(action),
-    async effect(_action, { subscribe, unsubscribe }) {
+      appBackgrounded.match(action) ||
+      (!isContinuousInput(action) && hasPersistedChange(state, previousState)),
+    async effect(_action, { subscribe, unsubscribe, extra }) {
       // Waiting one microtask lets the packet leave first, and turns all the
       // actions of one tap into one write.
       unsubscribe();
       await Promise.resolve();
       subscribe();
-      persistor.flush();
+      await extra.flushWrites();
     },
   });
 }

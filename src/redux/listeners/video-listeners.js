@@ -1,5 +1,8 @@
-import { appBackgrounded, historyCleared } from "../shared-actions";
-import { connectionReset } from "../slices/connection-slice";
+import {
+  activeAddressChanged,
+  appBackgrounded,
+  historyCleared,
+} from "../shared-actions";
 import { resolveCanceled, resolveRequested } from "../slices/video-form-slice";
 import { resolveAndSendLink } from "../thunks/video-thunks";
 import { runLatestTask } from "./listener-patterns";
@@ -10,7 +13,7 @@ export function addVideoListeners(listeners) {
     cancelActions: [
       resolveCanceled,
       appBackgrounded,
-      connectionReset,
+      activeAddressChanged,
       historyCleared,
     ],
     task: (link, { dispatch, signal }) =>

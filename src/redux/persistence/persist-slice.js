@@ -7,7 +7,7 @@ import { FORMAT_VERSION, KEY_PREFIX } from "./storage-format";
 const WRITE_THROTTLE_MS = 1000;
 
 /** Returns the slice's reducer, wrapped to write its persisted fields. */
-export function persistSlice(slice, storage, onWriteError) {
+export function persistSlice(slice, sliceWriter) {
   return persistReducer(
     {
       key: slice.name,
@@ -15,12 +15,9 @@ export function persistSlice(slice, storage, onWriteError) {
       version: FORMAT_VERSION,
       whitelist: Object.keys(SLICE_SCHEMAS[slice.name]),
       throttle: WRITE_THROTTLE_MS,
-      writeFailHandler: onWriteError,
       // The default serializer encodes each field twice.
       serialize: false,
-      storage: {
-        setItem: (key, fields) => storage.setItem(key, JSON.stringify(fields)),
-      },
+      storage: sliceWriter,
       // The store is preloaded from readStoredState.
       getStoredState: async () => undefined,
       timeout: 0,

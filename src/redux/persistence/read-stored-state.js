@@ -1,20 +1,45 @@
 import Joi from "joi";
 
+import { StorageProblem } from "../../constants/states";
 import { SLICES } from "../slices";
 import { writeBackup } from "./backups";
 import { SLICE_SCHEMAS } from "./slice-schemas";
 import { FORMAT_VERSION, KEY_PREFIX } from "./storage-format";
 
-function parseSlice(sliceName, serializedState) {
-  const { _persist, ...fields } = JSON.parse(serializedState);
-  if (_persist.version !== FORMAT_VERSION) {
-    throw new Error(
-      `Slice ${sliceName} has format version ${_persist.version}, expected ${FORMAT_VERSION}`,
-    );
+function removeValue(fields, path) {
+  const parent = path.slice(0, -1).reduce((node, key) => node[key], fields);
+  if (Array.isArray(parent)) {
+    parent.splice(path.at(-1), 1);
+  } else {
+    delete parent[path.at(-1)];
   }
-  return Joi.attempt(fields, Joi.object(SLICE_SCHEMAS[sliceName]), {
-    stripUnknown: true,
-  });
+}
+
+/** Removes each invalid field, and each record that then lacks a required one. */
+function validateFields(sliceName, fields) {
+  const schema = Joi.object(SLICE_SCHEMAS[sliceName]);
+  const problems = [];
+  while (true) {
+    const { value, error } = schema.validate(fields, { stripUnknown: true });
+    if (!error) {
+      return { fields: value, problems };
+    }
+    const [{ type, path }] = error.details;
+    problems.push(`${type} at ${[sliceName, ...path].join(".")}`);
+    removeValue(fields, type === "any.required" ? path.slice(0, -1) : path);
+  }
+}
+
+/** Returns the valid `fields`, and a code and field path for each of the `problems`. */
+function parseSlice(sliceName, serializedState) {
+  try {
+    const { _persist, ...fields } = JSON.parse(serializedState);
+    return _persist.version === FORMAT_VERSION
+      ? validateFields(sliceName, fields)
+      : { fields: {}, problems: [`unknown version at ${sliceName}`] };
+  } catch (error) {
+    return { fields: {}, problems: [`${error.name} at ${sliceName}`] };
+  }
 }
 
 /**
@@ -24,7 +49,7 @@ function parseSlice(sliceName, serializedState) {
  * redux-persist is not used for reading, because it answers a slow, failed or
  * corrupt read by overwriting the stored data with defaults.
  */
-export async function readStoredState(storage) {
+export async function readStoredState({ storage, logger }) {
   const state = {};
 
   async function readSlice({ name, getInitialState }) {
@@ -32,14 +57,12 @@ export async function readStoredState(storage) {
     if (serializedState === null) {
       return;
     }
-    try {
-      state[name] = {
-        ...getInitialState(),
-        ...parseSlice(name, serializedState),
-      };
-    } catch {
+    const { fields, problems } = parseSlice(name, serializedState);
+    state[name] = { ...getInitialState(), ...fields };
+    if (problems.length > 0) {
+      problems.forEach((problem) => logger.logError("storage", problem));
       await writeBackup(storage, name, serializedState);
-      state.storageProblem = "corrupt";
+      state.storageProblem = StorageProblem.CORRUPT;
     }
   }
 

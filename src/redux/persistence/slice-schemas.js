@@ -1,10 +1,19 @@
 import Joi from "joi";
 
 import { MAX_INTERVAL_SEC, MIN_INTERVAL_SEC } from "../../constants/limits";
+import {
+  BroadcastState,
+  MessageResult,
+  MessageSource,
+  ResolveState,
+  TargetKind,
+} from "../../constants/states";
 import { THEME_NAMES } from "../../constants/theme";
 import { LANGUAGE_CODES } from "../../lang/languages";
 import { ipSchema, portSchema } from "../../network/address-schemas";
 
+const flag = Joi.boolean();
+const requiredString = Joi.string().required();
 const text = Joi.string().allow("");
 const timestamp = Joi.string().isoDate();
 const intervalSec = Joi.number()
@@ -12,11 +21,28 @@ const intervalSec = Joi.number()
   .min(MIN_INTERVAL_SEC)
   .max(MAX_INTERVAL_SEC);
 
-function createListSchema(fields) {
-  return Joi.array().items(
-    Joi.object({ id: Joi.string().required(), ...fields }),
-  );
+function createEnumSchema(constants) {
+  return Joi.valid(...Object.values(constants));
 }
+
+function createListSchema(fields) {
+  return Joi.array().items(Joi.object({ id: requiredString, ...fields }));
+}
+
+const MESSAGE_FIELDS = {
+  text: text.required(),
+  source: createEnumSchema(MessageSource).default(MessageSource.TYPED),
+  sentAt: timestamp.required(),
+  targetId: requiredString,
+  notify: flag.default(false),
+  hasTimerLine: flag.default(false),
+  isChunk: flag,
+};
+
+const messageList = createListSchema({
+  ...MESSAGE_FIELDS,
+  result: createEnumSchema(MessageResult).required(),
+});
 
 /**
  * The persisted fields of each persisted slice. A missing top-level field takes
@@ -28,70 +54,84 @@ export const SLICE_SCHEMAS = {
       label: Joi.string().default(Joi.ref("ip")),
       ip: ipSchema.required(),
       port: portSchema.required(),
-      kind: Joi.valid("pc", "headset", "unknown").default("unknown"),
+      kind: createEnumSchema(TargetKind).default(TargetKind.UNKNOWN),
       lastConnectedAt: timestamp.allow(null).default(null),
-      isActive: Joi.boolean().default(false),
+      isActive: flag.default(false),
+      isConfirmed: flag.default(false),
     }),
   },
-  messages: {
-    items: createListSchema({
-      text: text.required(),
-      source: Joi.valid("typed", "voice", "status", "video").default("typed"),
-      sentAt: timestamp.required(),
-      targetId: Joi.string().required(),
-      result: Joi.valid("queued", "sent", "failed", "replaced").required(),
-      notify: Joi.boolean().default(false),
-      hasTimerLine: Joi.boolean().default(false),
-    }),
+  messages: { items: messageList, pendingEdits: messageList },
+  chatbox: {
+    chunkedSend: Joi.object({
+      chunks: createListSchema(MESSAGE_FIELDS).required(),
+      sentCount: Joi.number().integer().min(0).default(0),
+      shouldRepeat: flag.default(false),
+      isPaused: flag.default(true),
+    }).allow(null),
   },
   draft: {
     text,
-    source: Joi.valid("typed", "voice"),
+    source: Joi.valid(MessageSource.TYPED, MessageSource.VOICE),
+    editedMessageId: Joi.string().allow(null),
+    textBeforeEdit: text,
   },
   phrases: {
     items: createListSchema({ text: text.required() }),
-    isCustomized: Joi.boolean(),
+    isCustomized: flag,
   },
   status: {
     text,
-    foreverOn: Joi.boolean(),
-    showTimer: Joi.boolean(),
+    committedText: text.allow(null),
+    foreverOn: flag,
+    showTimer: flag,
     sessionStartedAt: timestamp.allow(null),
+    durationStartedAt: timestamp.allow(null),
     intervalSec,
-    state: Joi.valid("idle", "broadcasting", "paused"),
+    pendingIntervalSec: intervalSec.allow(null),
+    state: createEnumSchema(BroadcastState),
     lastForegroundAt: timestamp.allow(null),
+    isResetOffered: flag,
   },
   savedStatuses: {
     items: createListSchema({
       text: text.required(),
-      isInRotation: Joi.boolean().default(true),
+      isInRotation: flag.default(true),
     }),
-    isRotationOn: Joi.boolean(),
+    isCustomized: flag,
+    isRotationOn: flag,
   },
   videoLinks: {
     items: createListSchema({
-      originalUrl: Joi.string().required(),
+      originalUrl: requiredString,
+      name: text.default(""),
       resolvedUrl: Joi.string().allow(null).default(null),
-      resolveState: Joi.valid(
-        "none",
-        "resolving",
-        "resolved",
-        "failed",
-      ).default("none"),
+      resolveState: createEnumSchema(ResolveState).default(ResolveState.NONE),
+      result: createEnumSchema(MessageResult).allow(null).default(null),
       createdAt: timestamp.required(),
+    }),
+  },
+  savedLinks: {
+    items: createListSchema({
+      originalUrl: requiredString,
+      name: text.default(""),
     }),
   },
   settings: {
     defaultIntervalSec: intervalSec,
-    notifySound: Joi.boolean(),
-    notifyOnRefresh: Joi.boolean(),
-    liveTyping: Joi.boolean(),
-    keepChatAwake: Joi.boolean(),
-    sendInBackground: Joi.boolean(),
-    resolveForHeadset: Joi.boolean(),
+    notifySound: flag,
+    notifyOnRefresh: flag,
+    liveTyping: flag,
+    stackMessages: flag,
+    slimBubble: flag,
+    largeChatText: flag,
+    keepChatAwake: flag,
+    sendInBackground: flag,
+    resolveForHeadset: flag,
     resolverBaseUrl: Joi.string().allow(null),
     language: Joi.valid("system", ...LANGUAGE_CODES),
+    secondLanguage: Joi.valid(null, ...LANGUAGE_CODES),
     dictationLocale: Joi.string(),
+    isDictationHintDismissed: flag,
     appearance: Joi.valid("system", ...THEME_NAMES),
   },
 };

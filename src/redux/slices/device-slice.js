@@ -1,9 +1,11 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
+import { ForegroundServiceState } from "../../constants/states";
 import {
   appBackgrounded,
   appForegrounded,
   appLaunched,
+  appShutDown,
 } from "../shared-actions";
 
 const LOCAL_NETWORK_TYPES = ["wifi", "ethernet"];
@@ -27,8 +29,8 @@ export const deviceSlice = createSlice({
     locale: { languageTags: [], uses24HourClock: null, timeZone: null },
     isHotspotConfirmed: false,
     isForeground: true,
-    /** "stopped", "starting", "running" or "refused". */
-    foregroundServiceState: "stopped",
+    foregroundServiceState: ForegroundServiceState.STOPPED,
+    hasMissedRefreshes: false,
   },
   reducers: {
     networkChanged(state, { payload: network }) {
@@ -36,6 +38,15 @@ export const deviceSlice = createSlice({
     },
     hotspotConfirmed(state) {
       state.isHotspotConfirmed = true;
+    },
+    hotspotRevoked(state) {
+      state.isHotspotConfirmed = false;
+    },
+    refreshesMissed(state) {
+      state.hasMissedRefreshes = true;
+    },
+    missedRefreshesDismissed(state) {
+      state.hasMissedRefreshes = false;
     },
     foregroundServiceChanged(state, { payload: serviceState }) {
       state.foregroundServiceState = serviceState;
@@ -45,6 +56,10 @@ export const deviceSlice = createSlice({
     builder
       .addCase(appBackgrounded, (state) => {
         state.isForeground = false;
+      })
+      .addCase(appShutDown, (state) => {
+        state.isForeground = false;
+        state.foregroundServiceState = ForegroundServiceState.STOPPED;
       })
       .addMatcher(
         isAnyOf(appLaunched, appForegrounded),
@@ -57,13 +72,23 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { networkChanged, hotspotConfirmed, foregroundServiceChanged } =
-  deviceSlice.actions;
+export const {
+  networkChanged,
+  hotspotConfirmed,
+  hotspotRevoked,
+  refreshesMissed,
+  missedRefreshesDismissed,
+  foregroundServiceChanged,
+} = deviceSlice.actions;
 
 export const selectNetwork = (state) => state.device.network;
 
 export const selectIsForeground = (state) => state.device.isForeground;
 
-export const selectIsWifiOn = ({ device }) =>
+export const selectHasLocalNetwork = ({ device }) =>
   LOCAL_NETWORK_TYPES.includes(device.network.type) ||
   device.isHotspotConfirmed;
+
+/** The network while packets may be sent on it, or null. */
+export const selectLocalNetwork = (state) =>
+  selectHasLocalNetwork(state) ? selectNetwork(state) : null;

@@ -4,6 +4,7 @@ import { deviceSlice } from "./device-slice";
 import { draftSlice } from "./draft-slice";
 import { messagesSlice } from "./messages-slice";
 import { phrasesSlice } from "./phrases-slice";
+import { savedLinksSlice } from "./saved-links-slice";
 import { savedStatusesSlice } from "./saved-statuses-slice";
 import { settingsSlice } from "./settings-slice";
 import { statusSlice } from "./status-slice";
@@ -12,6 +13,7 @@ import { targetsSlice } from "./targets-slice";
 import { toastSlice } from "./toast-slice";
 import { videoFormSlice } from "./video-form-slice";
 import { videoLinksSlice } from "./video-links-slice";
+import { wallClockSlice } from "./wall-clock-slice";
 
 export const SLICES = [
   chatboxSlice,
@@ -20,6 +22,7 @@ export const SLICES = [
   draftSlice,
   messagesSlice,
   phrasesSlice,
+  savedLinksSlice,
   savedStatusesSlice,
   settingsSlice,
   statusSlice,
@@ -28,4 +31,5 @@ export const SLICES = [
   toastSlice,
   videoFormSlice,
   videoLinksSlice,
+  wallClockSlice,
 ];

@@ -1,34 +1,43 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
-import { removeItem, restoreItem, updateItem } from "./list-reducers";
+import { MAX_PHRASE_COUNT } from "../../constants/limits";
+import {
+  createListReducers,
+  markCustomized,
+  setDefaultItems,
+} from "./list-reducers";
+
+const list = createListReducers({
+  maxCount: MAX_PHRASE_COUNT,
+  getKey: ({ text }) => text,
+});
 
 export const phrasesSlice = createSlice({
   name: "phrases",
-  // Until the first edit, the default phrases apply and follow the language.
   initialState: { items: [], isCustomized: false },
   reducers: {
-    phrasesCustomized(state, { payload: phrases }) {
-      state.items = phrases;
-      state.isCustomized = true;
-    },
-    phraseAdded(state, { payload: phrase }) {
-      state.items.push(phrase);
-    },
-    phraseMoved(state, { payload: { fromIndex, toIndex } }) {
-      const [phrase] = state.items.splice(fromIndex, 1);
-      state.items.splice(toIndex, 0, phrase);
-    },
-    phraseUpdated: updateItem,
-    phraseRemoved: removeItem,
-    phraseRestored: restoreItem,
+    defaultPhrasesTranslated: setDefaultItems,
+    phraseAdded: list.appendItem,
+    phraseUpdated: list.updateItem,
+    phraseMoved: list.moveItem,
+    phraseRemoved: list.removeItem,
+    phraseRestored: list.restoreItem,
+  },
+  extraReducers(builder) {
+    builder.addMatcher(
+      isAnyOf(phraseAdded, phraseUpdated, phraseMoved, phraseRemoved),
+      markCustomized,
+    );
   },
 });
 
 export const {
-  phrasesCustomized,
+  defaultPhrasesTranslated,
   phraseAdded,
-  phraseMoved,
   phraseUpdated,
+  phraseMoved,
   phraseRemoved,
   phraseRestored,
 } = phrasesSlice.actions;
+
+export const selectPhrases = (state) => state.phrases.items;

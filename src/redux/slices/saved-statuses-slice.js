@@ -1,78 +1,128 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
 
-import { MIN_ROTATION_DISPLAY_SEC } from "../../constants/limits";
-import { SendKind } from "../../constants/states";
-import { entriesQueued, inputSent, sendStarted } from "./chatbox-slice";
-import { removeItem, restoreItem, updateItem } from "./list-reducers";
-import { broadcastStateChanged } from "./status-slice";
+import {
+  MAX_SAVED_STATUS_COUNT,
+  MIN_ROTATION_DISPLAY_SEC,
+} from "../../constants/limits";
+import { rotationSwitched } from "../shared-actions";
+import { inputSent } from "./chatbox-slice";
+import {
+  createListReducers,
+  findIndex,
+  markCustomized,
+  setDefaultItems,
+} from "./list-reducers";
+import {
+  broadcastStateChanged,
+  rotationEmptied,
+  statusUpdated,
+} from "./status-slice";
+
+const list = createListReducers({
+  maxCount: MAX_SAVED_STATUS_COUNT,
+  getKey: ({ text }) => text,
+});
+
+function setRotation(state, isRotationOn) {
+  state.isRotationOn = isRotationOn;
+  state.currentId = null;
+  state.firstSentAtMs = null;
+}
 
 export const savedStatusesSlice = createSlice({
   name: "savedStatuses",
   initialState: {
     items: [],
+    isCustomized: false,
     isRotationOn: false,
-    rotationIndex: 0,
-    /** The `performance.now()` since which the current status has been displayed. */
-    displayedSince: null,
+    currentId: null,
+    // When the current status was first and last sent, on the monotonic clock.
+    firstSentAtMs: null,
+    lastSentAtMs: null,
   },
   reducers: {
-    savedStatusAdded(state, { payload: savedStatus }) {
-      state.items.push(savedStatus);
+    starterStatusesTranslated: setDefaultItems,
+    savedStatusAdded: list.appendItem,
+    savedStatusUpdated: list.updateItem,
+    savedStatusMoved: list.moveItem,
+    savedStatusRemoved(state, action) {
+      if (action.payload === state.currentId) {
+        state.currentId =
+          state.items[findIndex(state, state.currentId) + 1]?.id ?? null;
+        state.firstSentAtMs = null;
+      }
+      list.removeItem(state, action);
     },
-    savedStatusUpdated: updateItem,
-    savedStatusRemoved: removeItem,
-    savedStatusRestored: restoreItem,
-    rotationSwitched(state, { payload: isRotationOn }) {
-      state.isRotationOn = isRotationOn;
-      state.rotationIndex = 0;
-      state.displayedSince = null;
-    },
+    savedStatusRestored: list.restoreItem,
   },
   extraReducers(builder) {
-    builder.addCase(sendStarted, (state, { payload: { send, nowMs } }) => {
-      const displayedMs = nowMs - (state.displayedSince ?? nowMs);
-      if (
-        send.kind === SendKind.STATUS_REFRESH &&
-        displayedMs >= MIN_ROTATION_DISPLAY_SEC * 1000
-      ) {
-        state.rotationIndex += 1;
-        state.displayedSince = null;
-      }
-    });
-    builder.addCase(inputSent, (state, { payload: { send, startedAtMs } }) => {
-      const isStatus =
-        send.kind === SendKind.STATUS_START ||
-        send.kind === SendKind.STATUS_REFRESH;
-      if (isStatus && state.isRotationOn) {
-        state.displayedSince ??= startedAtMs;
-      }
-    });
-    // A status that a message, a pause or Stop interrupted gets its full time again.
-    builder.addMatcher(
-      isAnyOf(entriesQueued, broadcastStateChanged),
-      (state) => {
-        state.displayedSince = null;
-      },
-    );
+    builder
+      .addCase(rotationSwitched, (state, { payload: isOn }) =>
+        setRotation(state, isOn),
+      )
+      .addCase(statusUpdated, (state) => setRotation(state, false))
+      .addCase(rotationEmptied, (state) => setRotation(state, false))
+      // A status that a message, a pause or Stop interrupted gets its full time again.
+      .addCase(broadcastStateChanged, (state) => {
+        state.firstSentAtMs = null;
+      })
+      .addCase(inputSent, (state, { payload: { send, startedAtMs } }) => {
+        if (send.savedStatusId !== state.currentId) {
+          state.firstSentAtMs = null;
+        }
+        if (send.savedStatusId) {
+          state.currentId = send.savedStatusId;
+          state.firstSentAtMs ??= startedAtMs;
+          state.lastSentAtMs = startedAtMs;
+        }
+      })
+      .addMatcher(
+        isAnyOf(
+          savedStatusAdded,
+          savedStatusUpdated,
+          savedStatusMoved,
+          savedStatusRemoved,
+        ),
+        markCustomized,
+      );
   },
 });
 
 export const {
+  starterStatusesTranslated,
   savedStatusAdded,
   savedStatusUpdated,
+  savedStatusMoved,
   savedStatusRemoved,
   savedStatusRestored,
-  rotationSwitched,
 } = savedStatusesSlice.actions;
 
 export const selectSavedStatuses = (state) => state.savedStatuses.items;
 
-/** Returns the saved status that the rotation is at, or null if none applies. */
-export function selectRotatedStatus({ savedStatuses }) {
-  const { items, isRotationOn, rotationIndex } = savedStatuses;
-  const rotatedItems = items.filter(({ isInRotation }) => isInRotation);
-  if (!isRotationOn || rotatedItems.length === 0) {
+export const selectRotationTexts = (state) =>
+  selectSavedStatuses(state)
+    .filter(({ isInRotation }) => isInRotation)
+    .map(({ text }) => text);
+
+/** Returns the saved status that the next packet carries, or null without a rotation. */
+export function selectRotatedStatus({ savedStatuses, status }) {
+  const { items, isRotationOn, currentId, firstSentAtMs, lastSentAtMs } =
+    savedStatuses;
+  if (!isRotationOn) {
     return null;
   }
-  return rotatedItems[rotationIndex % rotatedItems.length];
+  const hasCurrentExpired =
+    firstSentAtMs !== null &&
+    lastSentAtMs - firstSentAtMs >=
+      (MIN_ROTATION_DISPLAY_SEC - status.intervalSec) * 1000;
+  const startIndex =
+    Math.max(findIndex(savedStatuses, currentId), 0) +
+    (hasCurrentExpired ? 1 : 0);
+  return (
+    [...items.slice(startIndex), ...items].find(
+      ({ isInRotation }) => isInRotation,
+    ) ?? null
+  );
 }
+
+export const selectIsRotating = (state) => selectRotatedStatus(state) !== null;

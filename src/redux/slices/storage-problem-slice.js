@@ -1,11 +1,13 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { StorageProblem } from "../../constants/states";
+
 export const storageProblemSlice = createSlice({
   name: "storageProblem",
-  /** "corrupt", "disabled", "writeFailed" or null. */
+  /** A StorageProblem, or null. */
   initialState: null,
   reducers: {
-    storageWriteFailed: () => "writeFailed",
+    storageWriteFailed: () => StorageProblem.WRITE_FAILED,
     storageProblemDismissed: () => null,
   },
 });

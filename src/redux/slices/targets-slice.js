@@ -1,6 +1,12 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { removeItem, restoreItem, updateItem } from "./list-reducers";
+import { createListReducers, findIndex } from "./list-reducers";
+
+function formatAddress({ ip, port }) {
+  return `${ip}:${port}`;
+}
+
+const list = createListReducers({ maxCount: Infinity, getKey: formatAddress });
 
 export const targetsSlice = createSlice({
   name: "targets",
@@ -12,12 +18,21 @@ export const targetsSlice = createSlice({
         .map((otherTarget) => ({ ...otherTarget, isActive: false }));
       state.items = [{ ...target, isActive: true }, ...otherTargets];
     },
-    targetUpdated: updateItem,
-    targetRemoved: removeItem,
+    targetUpdated(state, { payload: changes }) {
+      const target = state.items[findIndex(state, changes.id)];
+      const hasNewAddress =
+        formatAddress({ ...target, ...changes }) !== formatAddress(target);
+      list.updateItem(state, {
+        payload: hasNewAddress ? { ...changes, isConfirmed: false } : changes,
+      });
+    },
+    targetRemoved: list.removeItem,
     targetRestored(state, { payload: { item, nextId } }) {
-      // Another target may have become active since the removal.
-      restoreItem(state, {
-        payload: { item: { ...item, isActive: false }, nextId },
+      // A target that was chosen since the removal remains the active one.
+      const isActive =
+        item.isActive && !state.items.some((target) => target.isActive);
+      list.restoreItem(state, {
+        payload: { item: { ...item, isActive }, nextId },
       });
     },
   },
@@ -38,7 +53,7 @@ export const selectTargetByAddress = (state, { ip, port }) =>
 
 export function selectActiveAddress(state) {
   const target = selectActiveTarget(state);
-  return target ? `${target.ip}:${target.port}` : null;
+  return target ? formatAddress(target) : null;
 }
 
 export const selectHasActiveTarget = (state) =>

@@ -1,13 +1,26 @@
+import { truncateEnd } from "../../chatbox/text";
+import { getLinkTitle } from "../../video/link-title";
 import { removeBackups } from "../persistence/backups";
-import { selectPhrases } from "../selectors/phrase-selectors";
+import { logStorageError } from "../persistence/log-storage-error";
+import { selectTranslator } from "../selectors/locale-selectors";
 import { historyCleared } from "../shared-actions";
+import { chatboxSlice } from "../slices/chatbox-slice";
 import {
   messageRemoved,
   messageRestored,
   messagesSlice,
   selectMessages,
 } from "../slices/messages-slice";
-import { phraseRemoved, phraseRestored } from "../slices/phrases-slice";
+import {
+  phraseRemoved,
+  phraseRestored,
+  selectPhrases,
+} from "../slices/phrases-slice";
+import {
+  savedLinkRemoved,
+  savedLinkRestored,
+  selectSavedLinks,
+} from "../slices/saved-links-slice";
 import {
   savedStatusRemoved,
   savedStatusRestored,
@@ -18,87 +31,109 @@ import {
   targetRemoved,
   targetRestored,
 } from "../slices/targets-slice";
-import { toastShown } from "../slices/toast-slice";
+import { deletionReported, toastShown } from "../slices/toast-slice";
 import {
   selectVideoLinks,
   videoLinkRemoved,
   videoLinkRestored,
   videoLinksSlice,
 } from "../slices/video-links-slice";
-import { cancelPendingMessages } from "./message-thunks";
+
+const MAX_TOAST_NAME_LENGTH = 30;
 
 /** Returns a thunk creator that removes the item with an id and offers Undo. */
-function createDeleteThunk({ selectItems, removed, restored, messageKey }) {
+function createDeleteThunk({
+  selectItems,
+  createRemoveAction,
+  createRestoreAction,
+  getName = ({ text }) => text,
+}) {
   return (id) => (dispatch, getState) => {
     const items = selectItems(getState());
     const index = items.findIndex((item) => item.id === id);
     if (index === -1) {
       return;
     }
-    const undoAction = restored({
-      item: items[index],
-      nextId: items[index + 1]?.id,
-    });
-    dispatch(removed(id));
-    dispatch(toastShown({ messageKey, undoAction }));
+    const item = items[index];
+    dispatch(createRemoveAction(id));
+    dispatch(
+      deletionReported({
+        name: truncateEnd(
+          getName(item, getState()).replaceAll("\n", " "),
+          MAX_TOAST_NAME_LENGTH,
+        ),
+        undoAction: createRestoreAction({ item, nextId: items[index + 1]?.id }),
+      }),
+    );
   };
 }
 
 export const deleteTarget = createDeleteThunk({
   selectItems: selectTargets,
-  removed: targetRemoved,
-  restored: targetRestored,
-  messageKey: "toasts.targetDeleted",
+  createRemoveAction: targetRemoved,
+  createRestoreAction: targetRestored,
+  getName: ({ label }) => label,
 });
 
 export const deleteMessage = createDeleteThunk({
   selectItems: selectMessages,
-  removed: messageRemoved,
-  restored: messageRestored,
-  messageKey: "toasts.messageDeleted",
+  createRemoveAction: messageRemoved,
+  createRestoreAction: messageRestored,
+  getName: ({ text }, state) =>
+    text || selectTranslator(state)("history.timerOnly"),
 });
 
 export const deletePhrase = createDeleteThunk({
   selectItems: selectPhrases,
-  removed: phraseRemoved,
-  restored: phraseRestored,
-  messageKey: "toasts.phraseDeleted",
+  createRemoveAction: phraseRemoved,
+  createRestoreAction: phraseRestored,
 });
 
 export const deleteSavedStatus = createDeleteThunk({
   selectItems: selectSavedStatuses,
-  removed: savedStatusRemoved,
-  restored: savedStatusRestored,
-  messageKey: "toasts.statusDeleted",
+  createRemoveAction: savedStatusRemoved,
+  createRestoreAction: savedStatusRestored,
 });
 
 export const deleteVideoLink = createDeleteThunk({
   selectItems: selectVideoLinks,
-  removed: videoLinkRemoved,
-  restored: videoLinkRestored,
-  messageKey: "toasts.linkDeleted",
+  createRemoveAction: videoLinkRemoved,
+  createRestoreAction: videoLinkRestored,
+  getName: getLinkTitle,
 });
 
+export const deleteSavedLink = createDeleteThunk({
+  selectItems: selectSavedLinks,
+  createRemoveAction: savedLinkRemoved,
+  createRestoreAction: savedLinkRestored,
+  getName: getLinkTitle,
+});
+
+async function eraseStoredHistory({ services, flushWrites }) {
+  const isWritten = await flushWrites();
+  try {
+    await removeBackups(services.storage, [
+      messagesSlice.name,
+      videoLinksSlice.name,
+      chatboxSlice.name,
+    ]);
+    return isWritten;
+  } catch (error) {
+    logStorageError(services.logger, "remove backups", error);
+    return false;
+  }
+}
+
 export function clearHistory() {
-  return async (dispatch, _getState, { services, isPersistent }) => {
-    dispatch(cancelPendingMessages());
+  return async (dispatch, _getState, extra) => {
     dispatch(historyCleared());
-    const failureToast = toastShown({
-      messageKey: "toasts.clearFailed",
-      isError: true,
-    });
-    if (!isPersistent) {
-      dispatch(failureToast);
-      return;
-    }
-    try {
-      await removeBackups(services.storage, [
-        messagesSlice.name,
-        videoLinksSlice.name,
-      ]);
-      dispatch(toastShown({ messageKey: "toasts.historyCleared" }));
-    } catch {
-      dispatch(failureToast);
-    }
+    const isErased = extra.isPersistent && (await eraseStoredHistory(extra));
+    dispatch(
+      toastShown(
+        isErased
+          ? { messageKey: "toasts.historyCleared" }
+          : { messageKey: "toasts.clearFailed", isError: true },
+      ),
+    );
   };
 }

@@ -1,27 +1,26 @@
-import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
+import { parseMessageText } from "../../chatbox/text";
+import { selectLastMessage } from "../selectors/chatbox-selectors";
 import {
-  parseMessageText,
-  prepareText,
-  truncateStart,
-} from "../../chatbox/text";
-import { liveTextCanceled, liveTextChanged } from "../slices/chatbox-slice";
-import {
+  draftBeforeEditDiscarded,
   draftCleared,
-  draftReplaced,
+  draftRefilled,
+  draftRestored,
   draftTyped,
+  editStarted,
+  selectDraftSource,
   selectDraftText,
-  selectIsDraftLive,
+  selectEditedMessageId,
+  selectTextBeforeEdit,
 } from "../slices/draft-slice";
-import { toastShown } from "../slices/toast-slice";
-import { sendChatMessage, sendChunks } from "./message-thunks";
+import { sendChunks } from "./chunk-thunks";
+import { editMessage, sendChatMessage } from "./message-thunks";
+import { createRefillThunk } from "./undo-thunks";
 
 export function typeDraft(text) {
   return (dispatch, getState, { typingIndicator }) => {
-    dispatch(draftTyped(text));
-    if (selectIsDraftLive(getState())) {
-      const liveText = truncateStart(prepareText(text), MAX_MESSAGE_LENGTH);
-      dispatch(liveTextChanged({ text: liveText, nowMs: performance.now() }));
-    }
+    dispatch(
+      draftTyped({ text, isLiveTypingOn: getState().settings.liveTyping }),
+    );
     if (text === "") {
       typingIndicator.hideIfShown();
     } else {
@@ -31,20 +30,27 @@ export function typeDraft(text) {
 }
 
 function clearSentDraft() {
-  return (dispatch, _getState, { services, typingIndicator }) => {
-    dispatch(liveTextCanceled());
+  return (dispatch, _getState, { typingIndicator }) => {
     typingIndicator.hide();
-    services.haptics.playSendFeedback();
     dispatch(draftCleared());
   };
 }
 
 export function sendDraft() {
   return (dispatch, getState) => {
-    const { text, error } = parseMessageText(selectDraftText(getState()));
+    const state = getState();
+    const { text, error } = parseMessageText(selectDraftText(state));
     // The return key reaches here even while the Send button is disabled.
-    if (error === null) {
-      dispatch(sendChatMessage(text, getState().draft.source));
+    if (error !== null) {
+      return;
+    }
+    const editedId = selectEditedMessageId(state);
+    const isAccepted = dispatch(
+      editedId
+        ? editMessage(editedId, text)
+        : sendChatMessage(text, selectDraftSource(state)),
+    );
+    if (isAccepted) {
       dispatch(clearSentDraft());
     }
   };
@@ -52,25 +58,33 @@ export function sendDraft() {
 
 export function sendDraftChunks(chunks) {
   return (dispatch, getState) => {
-    dispatch(sendChunks(chunks, getState().draft.source));
+    dispatch(sendChunks(chunks, selectDraftSource(getState())));
     dispatch(clearSentDraft());
   };
 }
 
-export function refillDraft(text) {
+export const refillDraft = createRefillThunk({
+  selectField: (state) => state.draft,
+  createRefillAction: draftRefilled,
+  createRestoreAction: draftRestored,
+  messageKey: "toasts.draftReplaced",
+});
+
+export function editLastMessage() {
   return (dispatch, getState) => {
-    const previousDraft = {
-      text: selectDraftText(getState()),
-      source: getState().draft.source,
-    };
-    dispatch(draftReplaced({ text, source: "typed" }));
-    if (previousDraft.text !== "" && previousDraft.text !== text) {
-      dispatch(
-        toastShown({
-          messageKey: "toasts.draftReplaced",
-          undoAction: draftReplaced(previousDraft),
-        }),
-      );
+    const { id, text } = selectLastMessage(getState());
+    if (id !== selectEditedMessageId(getState())) {
+      dispatch(editStarted({ id, text }));
     }
+  };
+}
+
+export function restoreDraftBeforeEdit() {
+  return (dispatch, getState) => {
+    const text = selectTextBeforeEdit(getState());
+    // The refill offers Undo for any text that was written since.
+    dispatch(refillDraft(text));
+    dispatch(draftRestored(text));
+    dispatch(draftBeforeEditDiscarded());
   };
 }

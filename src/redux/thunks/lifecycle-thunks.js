@@ -2,13 +2,12 @@ import {
   appBackgrounded,
   appForegrounded,
   appLaunched,
+  appShutDown,
 } from "../shared-actions";
-import {
-  foregroundServiceChanged,
-  networkChanged,
-} from "../slices/device-slice";
-import { cancelPendingMessages } from "./message-thunks";
-import { fillVideoForm } from "./video-thunks";
+import { gameQueryRequested } from "../slices/connection-slice";
+import { networkChanged, selectIsForeground } from "../slices/device-slice";
+import { cancelEntries } from "./message-thunks";
+import { fillVideoForm } from "./video-field-thunks";
 
 async function readDeviceState(services) {
   const network = await services.network.getState();
@@ -30,22 +29,27 @@ function receiveSharedText() {
 
 function enterForeground() {
   return async (dispatch, _getState, { services }) => {
+    // A send in the background binds a socket, which iOS can since have reclaimed.
+    services.udp.discardSocket();
     dispatch(receiveSharedText());
     // iOS reports no network changes in the background. Resuming on the stale
     // state could send a refresh over mobile data.
     const deviceState = await readDeviceState(services);
     if (deviceState.isForeground) {
       dispatch(appForegrounded(deviceState));
+      dispatch(gameQueryRequested());
     }
   };
 }
 
 function enterBackground() {
-  return (dispatch, _getState, { services, typingIndicator }) => {
-    typingIndicator.hideIfShown();
-    dispatch(cancelPendingMessages());
-    dispatch(appBackgrounded());
-    services.udp.discardSocket();
+  return (dispatch, getState, { services, typingIndicator }) => {
+    // Otherwise a shutdown in the background would rewrite lastForegroundAt.
+    if (selectIsForeground(getState())) {
+      typingIndicator.hideIfShown();
+      services.udp.discardSocket();
+      dispatch(appBackgrounded());
+    }
   };
 }
 
@@ -66,8 +70,9 @@ export function launchApp() {
       unsubscribeNetwork();
       unsubscribeAppState();
       services.foregroundService.stop();
-      dispatch(foregroundServiceChanged("stopped"));
+      dispatch(cancelEntries());
       dispatch(enterBackground());
+      dispatch(appShutDown());
     };
   };
 }

@@ -1,64 +1,61 @@
+import { CHATBOX_TYPING_ADDRESS } from "../../chatbox/protocol";
+import { ConnectionStatus } from "../../constants/states";
 import {
-  CHATBOX_INPUT_ADDRESS,
-  CHATBOX_TYPING_ADDRESS,
-} from "../../chatbox/protocol";
-import { convertToVisualOrder } from "../../chatbox/right-to-left";
-import { MessageResult } from "../../constants/states";
-import { sendFailed, sendSucceeded } from "../slices/connection-slice";
-import { selectIsWifiOn } from "../slices/device-slice";
+  gameQueryRequested,
+  sendFailed,
+  sendSucceeded,
+} from "../slices/connection-slice";
+import { selectHasLocalNetwork } from "../slices/device-slice";
 import {
   selectActiveAddress,
   selectActiveTarget,
 } from "../slices/targets-slice";
 
-/** Every packet passes through here, so none can leave over mobile data. */
+/**
+ * Every OSC packet passes through here, so none can leave over mobile data.
+ * Resolves to the error, or to null.
+ */
 function sendPacket(oscAddress, args) {
-  return async (_dispatch, getState, { sendOsc }) => {
-    if (!selectIsWifiOn(getState())) {
-      throw new Error(`${oscAddress} was not sent because Wi-Fi is off`);
+  return async (_dispatch, getState, { sendOsc, services }) => {
+    try {
+      if (!selectHasLocalNetwork(getState())) {
+        throw new Error(`${oscAddress} was not sent: no local network`);
+      }
+      await sendOsc(selectActiveTarget(getState()), oscAddress, args);
+      return null;
+    } catch (error) {
+      services.logger.logError("osc", error.message);
+      return error;
     }
-    await sendOsc(selectActiveTarget(getState()), oscAddress, args);
   };
 }
 
-/** Updates the connection state, and resolves to "sent" or "failed". */
-function sendTrackedPacket(oscAddress, args) {
+/** Updates the connection state, and resolves to whether the packet was sent. */
+export function sendTrackedPacket(oscAddress, args) {
   return async (dispatch, getState) => {
     const targetAddress = selectActiveAddress(getState());
-
-    function reportIfTargetIsActive(action) {
-      if (selectActiveAddress(getState()) === targetAddress) {
-        dispatch(action);
+    const error = await dispatch(sendPacket(oscAddress, args));
+    if (selectActiveAddress(getState()) === targetAddress) {
+      if (error) {
+        dispatch(
+          sendFailed({
+            errorMessage: error.message,
+            isProbeError: oscAddress === CHATBOX_TYPING_ADDRESS,
+          }),
+        );
+      } else if (getState().connection.status !== ConnectionStatus.READY) {
+        dispatch(sendSucceeded());
       }
     }
-
-    try {
-      await dispatch(sendPacket(oscAddress, args));
-    } catch (error) {
-      const isProbeError = oscAddress === CHATBOX_TYPING_ADDRESS;
-      reportIfTargetIsActive(
-        sendFailed({ errorMessage: error.message, isProbeError }),
-      );
-      return MessageResult.FAILED;
-    }
-    reportIfTargetIsActive(sendSucceeded());
-    return MessageResult.SENT;
+    return error === null;
   };
-}
-
-/** Called only by the send queue. */
-export function sendChatboxInput({ text, sendImmediately, notify }) {
-  return sendTrackedPacket(CHATBOX_INPUT_ADDRESS, [
-    sendImmediately ? convertToVisualOrder(text) : text,
-    sendImmediately,
-    notify,
-  ]);
 }
 
 export function probeActiveTarget() {
-  return async (dispatch, getState) => {
-    if (selectActiveTarget(getState()) && selectIsWifiOn(getState())) {
-      await dispatch(sendTrackedPacket(CHATBOX_TYPING_ADDRESS, [false]));
+  return (dispatch, getState) => {
+    if (selectActiveTarget(getState()) && selectHasLocalNetwork(getState())) {
+      dispatch(sendTrackedPacket(CHATBOX_TYPING_ADDRESS, [false]));
+      dispatch(gameQueryRequested());
     }
   };
 }
@@ -68,6 +65,5 @@ export function probeActiveTarget() {
  * not hide the failure of the message just before it.
  */
 export function sendTypingState(isTyping) {
-  return (dispatch) =>
-    dispatch(sendPacket(CHATBOX_TYPING_ADDRESS, [isTyping])).catch(() => {});
+  return sendPacket(CHATBOX_TYPING_ADDRESS, [isTyping]);
 }

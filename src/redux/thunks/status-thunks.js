@@ -7,73 +7,88 @@ import {
   MessageSource,
   SendKind,
 } from "../../constants/states";
-import { selectStatusBody } from "../selectors/status-selectors";
-import { entriesCanceled } from "../slices/chatbox-slice";
-import { getFieldText } from "../slices/field-text";
 import {
-  rotationSwitched,
+  selectExpandedText,
+  selectFieldTemplate,
+  selectIsDurationRunning,
+  selectIsFieldPreviewed,
+  selectPreviewTemplate,
+} from "../selectors/status-selectors";
+import { rotationSwitched } from "../shared-actions";
+import {
   savedStatusAdded,
-  selectSavedStatuses,
+  selectIsRotating,
 } from "../slices/saved-statuses-slice";
 import {
   broadcastStarted,
   broadcastStateChanged,
   statusTextChanged,
+  statusTextRefilled,
+  statusUpdated,
 } from "../slices/status-slice";
-import { toastDismissed, toastShown } from "../slices/toast-slice";
-import { sendMessage } from "./message-thunks";
+import { toastShown } from "../slices/toast-slice";
+import {
+  cancelEntries,
+  checkOutboxCapacity,
+  sendMessage,
+} from "./message-thunks";
+import { createRefillThunk } from "./undo-thunks";
 
+/** Starts broadcasting what the preview shows. */
 export function startBroadcast() {
   return (dispatch, getState) => {
-    dispatch(broadcastStarted());
+    if (!dispatch(checkOutboxCapacity())) {
+      return;
+    }
+    if (selectIsRotating(getState()) && selectIsFieldPreviewed(getState())) {
+      dispatch(rotationSwitched(false));
+      dispatch(toastShown({ messageKey: "toasts.rotationEnded" }));
+    }
+    const template = selectPreviewTemplate(getState());
+    dispatch(broadcastStarted({ text: template }));
     dispatch(
       sendMessage({
         text: truncateEnd(
-          selectStatusBody(getState(), Date.now()),
+          selectExpandedText(getState(), template, Date.now()),
           MAX_MESSAGE_LENGTH,
         ),
         source: MessageSource.STATUS,
         hasTimerLine: getState().status.showTimer,
+        startsBroadcast: true,
       }),
     );
   };
 }
 
-export function stopBroadcast() {
+export function updateBroadcast() {
   return (dispatch, getState) => {
-    const { outbox } = getState().chatbox;
+    const state = getState();
     dispatch(
-      entriesCanceled(
-        outbox.filter(({ kind }) => kind === SendKind.STATUS_START),
-      ),
+      statusUpdated({
+        text: selectFieldTemplate(state),
+        wasDurationRunning: selectIsDurationRunning(state),
+      }),
     );
+    if (selectIsRotating(state)) {
+      dispatch(toastShown({ messageKey: "toasts.rotationEnded" }));
+    }
+  };
+}
+
+export function stopBroadcast() {
+  return (dispatch) => {
+    dispatch(cancelEntries(({ kind }) => kind === SendKind.STATUS_START));
     dispatch(broadcastStateChanged(BroadcastState.IDLE));
   };
 }
 
 export function saveStatus(text) {
-  return (dispatch) => {
-    // An Undo of an earlier deletion could now exceed MAX_SAVED_STATUS_COUNT.
-    dispatch(toastDismissed());
-    dispatch(savedStatusAdded({ id: nanoid(), text, isInRotation: true }));
-  };
+  return savedStatusAdded({ id: nanoid(), text, isInRotation: true });
 }
 
-export function applySavedStatus(text) {
-  return (dispatch, getState) => {
-    const previousText = getFieldText(getState().status);
-    const isPreviousTextSaved = selectSavedStatuses(getState()).some(
-      (saved) => saved.text === previousText,
-    );
-    dispatch(rotationSwitched(false));
-    dispatch(statusTextChanged(text));
-    if (previousText !== "" && !isPreviousTextSaved) {
-      dispatch(
-        toastShown({
-          messageKey: "toasts.statusReplaced",
-          undoAction: statusTextChanged(previousText),
-        }),
-      );
-    }
-  };
-}
+export const refillStatusText = createRefillThunk({
+  selectField: (state) => state.status,
+  createRefillAction: statusTextRefilled,
+  createRestoreAction: statusTextChanged,
+  messageKey: "toasts.statusReplaced",
+});

@@ -1,143 +1,189 @@
 import { nanoid } from "@reduxjs/toolkit";
 
-import { resolveVideoUrl } from "../../api/resolve-video-url";
 import { MAX_MESSAGE_LENGTH } from "../../chatbox/protocol";
+import {
+  MessageResult,
+  MessageSource,
+  ResolveState,
+} from "../../constants/states";
 import { extractVideoUrl } from "../../video/extract-video-url";
-import { normalizeVideoUrl } from "../../video/normalize-video-url";
-import { selectIsWifiOn, selectNetwork } from "../slices/device-slice";
-import { toastShown } from "../slices/toast-slice";
+import {
+  isPlaylistUrl,
+  normalizeVideoUrl,
+} from "../../video/normalize-video-url";
+import {
+  selectIsForeground,
+  selectHasLocalNetwork,
+  selectNetwork,
+} from "../slices/device-slice";
 import {
   resolveCanceled,
   resolveRequested,
+  selectVideoText,
   videoFeedbackChanged,
-  videoTextChanged,
+  videoTextListed,
 } from "../slices/video-form-slice";
-import { videoLinkAdded, videoLinkUpdated } from "../slices/video-links-slice";
+import {
+  selectLinkName,
+  videoLinkAdded,
+  videoLinkUpdated,
+} from "../slices/video-links-slice";
 import { sendMessage } from "./message-thunks";
+import { requestResolvedUrl } from "./resolver-thunks";
+import { refillVideoText } from "./video-field-thunks";
 
 function fitsInMessage(url) {
   return url !== null && url.length <= MAX_MESSAGE_LENGTH;
 }
 
-function createVideoLink(originalUrl, fields) {
+function createVideoLink(state, originalUrl) {
   return {
     id: nanoid(),
     originalUrl,
+    name: selectLinkName(state, originalUrl),
     resolvedUrl: null,
-    resolveState: "none",
+    resolveState: ResolveState.NONE,
+    // Until the outbox accepts it.
+    result: MessageResult.FAILED,
     createdAt: new Date().toISOString(),
-    ...fields,
   };
 }
 
-/** Sends `url` to the game's keyboard popup. A URL is never truncated. */
-export function sendVideoUrl(url, notice = null) {
-  return (dispatch, _getState, { services }) => {
-    if (!fitsInMessage(url)) {
-      const normalizedUrl = normalizeVideoUrl(url);
-      const suggestedUrl = fitsInMessage(normalizedUrl) ? normalizedUrl : null;
-      dispatch(videoFeedbackChanged({ error: "tooLong", suggestedUrl }));
-      return;
+function selectIsInField(state, link) {
+  return extractVideoUrl(selectVideoText(state)).url === link.originalUrl;
+}
+
+function addVideoLink(link) {
+  return (dispatch, getState) => {
+    dispatch(videoLinkAdded(link));
+    if (selectIsInField(getState(), link)) {
+      dispatch(videoTextListed());
     }
-    const messageId = nanoid();
-    dispatch(
-      sendMessage({ id: messageId, text: url, source: "video", notify: false }),
-    );
-    dispatch(videoFeedbackChanged({ messageId, notice }));
-    services.haptics.playSendFeedback();
   };
 }
 
-function sendWithoutResolver(
-  originalUrl,
-  { normalizedUrl = null, notice } = {},
+/** Sends a link to the game's keyboard popup. A URL is never truncated. */
+export function sendVideoLink(
+  link,
+  { notice = null, waitsInOrder = false } = {},
 ) {
-  return (dispatch) => {
-    const url = normalizedUrl ?? originalUrl;
-    dispatch(sendVideoUrl(url, notice));
+  return (dispatch, getState) => {
+    const { id, originalUrl, resolvedUrl } = link;
+    const url = resolvedUrl ?? originalUrl;
     if (fitsInMessage(url)) {
+      const isAccepted = dispatch(
+        sendMessage({
+          id,
+          text: url,
+          source: MessageSource.VIDEO,
+          waitsInOrder,
+        }),
+      );
       dispatch(
-        videoLinkAdded(
-          createVideoLink(originalUrl, { resolvedUrl: normalizedUrl }),
+        addVideoLink(
+          isAccepted ? { ...link, result: MessageResult.QUEUED } : link,
         ),
       );
+      dispatch(
+        videoFeedbackChanged({
+          sentLink: {
+            id,
+            url,
+            notice,
+            isFromField: selectIsInField(getState(), link),
+          },
+        }),
+      );
+      return;
+    }
+    // The error appears under the field, so the field must hold its link.
+    if (!selectIsInField(getState(), link)) {
+      dispatch(refillVideoText(originalUrl));
+    }
+    const normalizedUrl = normalizeVideoUrl(url);
+    dispatch(
+      videoFeedbackChanged({
+        error: "tooLong",
+        suggestedUrl: fitsInMessage(normalizedUrl) ? normalizedUrl : null,
+      }),
+    );
+  };
+}
+
+function sendNormalizedLink(link) {
+  const resolvedUrl = normalizeVideoUrl(link.originalUrl);
+  if (resolvedUrl !== null && resolvedUrl !== link.originalUrl) {
+    return sendVideoLink({ ...link, resolvedUrl }, { notice: "cleaned" });
+  }
+  return sendVideoLink(link, {
+    notice: isPlaylistUrl(link.originalUrl) ? "playlist" : "unchanged",
+  });
+}
+
+export function sendVideoUrl(url) {
+  return (dispatch, getState) => {
+    const state = getState();
+    const link = createVideoLink(state, url);
+    dispatch(resolveCanceled());
+
+    if (!state.settings.resolveForHeadset) {
+      dispatch(sendVideoLink(link));
+    } else if (state.settings.resolverBaseUrl === null) {
+      dispatch(sendNormalizedLink(link));
+    } else if (
+      !selectNetwork(state).isConnected ||
+      !selectHasLocalNetwork(state)
+    ) {
+      dispatch(sendVideoLink(link, { notice: "offline" }));
+    } else {
+      dispatch(videoFeedbackChanged({}));
+      dispatch(addVideoLink({ ...link, resolveState: ResolveState.RESOLVING }));
+      dispatch(resolveRequested(link));
     }
   };
 }
 
 export function submitVideoForm() {
   return (dispatch, getState) => {
-    const state = getState();
-    const { url, error } = extractVideoUrl(state.videoForm.text);
-    if (error) {
-      dispatch(videoFeedbackChanged({ error }));
-      return;
-    }
-    dispatch(resolveCanceled());
-
-    if (!state.settings.resolveForHeadset) {
-      dispatch(sendWithoutResolver(url));
-    } else if (state.settings.resolverBaseUrl === null) {
-      const normalizedUrl = normalizeVideoUrl(url);
-      const notice = normalizedUrl ? "cleaned" : "unchanged";
-      dispatch(sendWithoutResolver(url, { normalizedUrl, notice }));
-    } else if (!selectNetwork(state).isConnected || !selectIsWifiOn(state)) {
-      dispatch(sendWithoutResolver(url, { notice: "offline" }));
-    } else {
-      const link = createVideoLink(url, { resolveState: "resolving" });
-      dispatch(videoFeedbackChanged({}));
-      dispatch(videoLinkAdded(link));
-      dispatch(resolveRequested(link));
-    }
+    const { url, error } = extractVideoUrl(selectVideoText(getState()));
+    dispatch(error ? videoFeedbackChanged({ error }) : sendVideoUrl(url));
   };
 }
 
-export function resolveAndSendLink({ id, originalUrl }, signal) {
-  return async (dispatch, getState, { services }) => {
+export function resolveAndSendLink(link, signal) {
+  return async (dispatch, getState) => {
     const { resolverBaseUrl } = getState().settings;
-    // Every failure has the same remedy, so the dialog does not show the cause.
-    const reply = await resolveVideoUrl({
-      fetch: services.fetch,
-      resolverBaseUrl,
-      originalUrl,
-      signal,
-    }).catch(() => null);
+    const { url, error } = await dispatch(
+      requestResolvedUrl({
+        resolverBaseUrl,
+        originalUrl: link.originalUrl,
+        signal,
+      }),
+    );
 
-    if (signal.aborted) {
-      dispatch(videoLinkUpdated({ id, resolveState: "failed" }));
-    } else if (reply === null) {
-      dispatch(videoLinkUpdated({ id, resolveState: "failed" }));
-      dispatch(videoFeedbackChanged({ unresolvedUrl: originalUrl }));
-    } else if (reply.reason === "tooLong") {
-      dispatch(videoLinkUpdated({ id, resolveState: "none" }));
-      dispatch(sendVideoUrl(originalUrl, "resolvedTooLong"));
+    if (error || signal.aborted) {
+      const failedLink = { ...link, resolveState: ResolveState.FAILED };
+      dispatch(videoLinkUpdated(failedLink));
+      // Every abort but backgrounding is the player's own action.
+      if (error && !(signal.aborted && selectIsForeground(getState()))) {
+        dispatch(
+          videoFeedbackChanged({
+            resolveFailure: { link: failedLink, ...error },
+          }),
+        );
+      }
+    } else if (url === null) {
+      dispatch(videoLinkUpdated(link));
+      dispatch(
+        sendVideoLink(link, { notice: "resolvedTooLong", waitsInOrder: true }),
+      );
     } else {
       dispatch(
-        videoLinkUpdated({
-          id,
-          resolveState: "resolved",
-          resolvedUrl: reply.url,
-        }),
+        sendVideoLink(
+          { ...link, resolveState: ResolveState.RESOLVED, resolvedUrl: url },
+          { waitsInOrder: true },
+        ),
       );
-      dispatch(sendVideoUrl(reply.url));
-    }
-  };
-}
-
-/** Puts the URL in `text` into the field, or all of `text` if it has none. */
-export function fillVideoForm(text) {
-  return (dispatch) => {
-    dispatch(videoTextChanged(extractVideoUrl(text).url ?? text));
-  };
-}
-
-export function pasteVideoLink() {
-  return async (dispatch, _getState, { services }) => {
-    const text = await services.clipboard.readText();
-    if (text === "") {
-      dispatch(toastShown({ messageKey: "toasts.clipboardEmpty" }));
-    } else {
-      dispatch(fillVideoForm(text));
     }
   };
 }

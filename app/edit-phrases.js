@@ -1,0 +1,1 @@
+export { EditPhrasesScreen as default } from "../src/components/phrases/edit-phrases-screen";

@@ -1,0 +1,1 @@
+export { NameLinkScreen as default } from "../src/components/video/name-link-screen";

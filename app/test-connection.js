@@ -1,0 +1,1 @@
+export { ConnectionTestScreen as default } from "../src/components/connection-test/connection-test-screen";

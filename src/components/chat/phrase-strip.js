@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import { selectPhrases } from "../../redux/slices/phrases-slice";
+import { sendPhrase } from "../../redux/thunks/phrase-thunks";
+import { Chip } from "../chip";
+import { ChipStrip } from "../chip-strip";
+import { IconButton } from "../icon-button";
+
+export function PhraseStrip() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const phrases = useSelector(selectPhrases);
+  return (
+    <ChipStrip
+      data={phrases}
+      renderItem={({ item }) => (
+        <Chip
+          isGuarded
+          label={item.text}
+          onPress={() => dispatch(sendPhrase(item.text))}
+          className="max-w-60"
+        />
+      )}
+      ListHeaderComponent={
+        <IconButton
+          isGuarded
+          variant="accent"
+          icon={LayoutGrid}
+          label={t("phrases.title")}
+          onPress={() => router.navigate("/phrases")}
+        />
+      }
+    />
+  );
+}
