@@ -17,7 +17,7 @@ export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true });
 }
 
-/** The relay delivers to `listener` on loopback, whatever the IP is. */
+/** The relay delivers to `listener` on loopback, regardless of the IP. */
 export async function connectToListener({ page, listener }) {
   await page.goto("/");
   await getControl(page, "textbox", "IP address").fill("192.168.1.20");

@@ -56,7 +56,7 @@ test.describe("a real swipe on a history row", () => {
     ]);
   });
 
-  test("does not refill the message box", async ({ page }) => {
+  test("does not refill the text input", async ({ page }) => {
     await expect(getControl(page, "textbox", "Message")).toHaveValue("");
   });
 });

@@ -1,7 +1,7 @@
 import { createSerialQueue } from "../../src/utils/serial-queue";
 import { RELAY_URL } from "../server-urls";
 
-/** Sends each datagram through the relay, to 127.0.0.1 whatever its `ip` is. */
+/** Sends each datagram through the relay, to 127.0.0.1 regardless of its `ip`. */
 export function createUdpStandIn(sendFailure) {
   const enqueueTask = createSerialQueue();
 

@@ -133,7 +133,7 @@ export function planNextSend(state, nowMs) {
   if (state.activeSend) {
     return { planAtMs: Infinity };
   }
-  // In priority order. Whatever is waiting blocks everything below it.
+  // In priority order. A waiting send blocks every lower priority.
   const priorityPlan =
     planOutboxSend(state, nowMs) ??
     planChunk(state) ??

@@ -27,7 +27,7 @@ export function fitsInChatbox(text) {
   return getPacketLength(text) <= MAX_MESSAGE_LENGTH && !exceedsLineLimit(text);
 }
 
-/** Returns how long `text` must stay in the chatbox for players to read it. */
+/** Returns how long `text` must remain in the chatbox to be readable. */
 export function getDisplayDurationMs(text) {
   let durationMs = 0;
   for (const grapheme of splitGraphemes(text)) {

@@ -3,7 +3,7 @@ import { Switch, View } from "react-native";
 import { useThemeColors } from "../contexts/theme-context";
 import { Touchable } from "./touchable";
 
-/** `children` and a switch as one control, so that it can be hit while wearing a headset. */
+/** `children` and a switch as one control, for a large touch target. */
 export function SwitchControl({
   isOn,
   onChange,

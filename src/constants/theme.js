@@ -81,7 +81,7 @@ const FONT_FAMILIES = {
   "sans-bold": "InriaSans_700Bold",
 };
 
-// Headers and tabs do not scroll, so they must leave room for the content.
+// Headers and tabs do not scroll, so their height must be bounded.
 const MAX_HEADER_FONT_SCALE = 1.3;
 
 module.exports = {

@@ -7,7 +7,7 @@ import {
   runAndSettle,
 } from "../harness/render-app";
 
-it("check 5: puts dictated text in the box and sends nothing", async () => {
+it("check 5: puts dictated text in the text input and sends nothing", async () => {
   const { recognizer, listener } = await renderApp({
     recognizerOptions: { permission: "granted" },
   });

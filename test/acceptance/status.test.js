@@ -36,7 +36,7 @@ it("check 7: repeats the status with the timer line every 5 s", async () => {
 });
 
 describe("check 8", () => {
-  it("pauses and stops sending when Wi-Fi goes off", async () => {
+  it("pauses and stops sending when Wi-Fi disconnects", async () => {
     const { listener } = await renderBroadcast();
 
     await setNetworkType("none");

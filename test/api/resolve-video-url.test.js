@@ -29,7 +29,7 @@ function resolveWithStandIn(path, options) {
   });
 }
 
-/** Serves `reply` on loopback, whatever host `resolverBaseUrl` names. */
+/** Serves `reply` on loopback, regardless of the host in `resolverBaseUrl`. */
 async function resolveWithReply(
   { status = 200, headers, body, onRequest },
   options,
@@ -230,7 +230,7 @@ describe("a failure", () => {
 
 describe("cleanup", () => {
   it.each(["/ok", "/error"])(
-    "leaves no timer after the reply of %s",
+    "has no pending timer after the reply of %s",
     async (path) => {
       await Promise.allSettled([resolveWithStandIn(path)]);
       expect(jest.getTimerCount()).toBe(0);

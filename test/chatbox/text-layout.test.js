@@ -32,7 +32,7 @@ describe("getDisplayDurationMs", () => {
     ["😀", 20, 4000],
     ["x", 1, 3000],
     ["あ", 144, 20_000],
-  ])("gives %j × %i a duration of %i ms", (unit, count, expectedMs) => {
+  ])("for %j × %i returns %i ms", (unit, count, expectedMs) => {
     expect(getDisplayDurationMs(unit.repeat(count))).toBe(expectedMs);
   });
 });

@@ -55,7 +55,7 @@ describe("parseMessageText", () => {
     ["e\u0301", 144, null],
     ["x", 2000, "tooLong"],
     ["x", 2001, "oversized"],
-  ])("gives %j × %i the error %s", (unit, count, expectedError) => {
+  ])("for %j × %i returns the error %s", (unit, count, expectedError) => {
     expect(parseMessageText(unit.repeat(count)).error).toBe(expectedError);
   });
 });

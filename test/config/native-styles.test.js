@@ -51,7 +51,7 @@ it("resolves the colour variables again after a theme change", () => {
   expect(screen.getByText("Send")).toHaveStyle({ color: "#0f172a" });
 });
 
-it("gives a control a 44 px touch target", () => {
+it("sizes a control to at least 44 px", () => {
   expect(screen.getByRole("button")).toHaveStyle({
     minWidth: 44,
     minHeight: 44,

@@ -100,11 +100,14 @@ describe("parseTargetForm", () => {
   it.each([
     [30, {}],
     [31, { label: "tooLong" }],
-  ])("gives a label of %d characters the errors %j", (length, expected) => {
-    expect(parseFields({ label: "a".repeat(length) }).errors).toStrictEqual(
-      expected,
-    );
-  });
+  ])(
+    "for a label of %d characters returns the errors %j",
+    (length, expected) => {
+      expect(parseFields({ label: "a".repeat(length) }).errors).toStrictEqual(
+        expected,
+      );
+    },
+  );
 
   it("reports every oversized field", () => {
     const text = "1".repeat(2001);

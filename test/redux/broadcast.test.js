@@ -66,7 +66,7 @@ describe("refreshes", () => {
     expect(app.listener.getTexts()).toEqual(["AFK", "AFK"]);
   });
 
-  it("send an Update at once and silently", async () => {
+  it("send an Update immediately and silently", async () => {
     const app = await launchBroadcast();
     await app.advanceTime(2000);
     await app.dispatch(statusTextChanged("Asleep"));
@@ -119,7 +119,7 @@ describe("refreshes", () => {
     expect(app.listener.getTexts().at(-1)).toBe(expected);
   });
 
-  it("follow a new interval at once", async () => {
+  it("apply a new interval immediately", async () => {
     const app = await launchBroadcast({ status: { intervalSec: 30 } });
 
     await app.dispatch(intervalChanged(3));
@@ -137,7 +137,7 @@ describe("refreshes", () => {
     expect(app.udp.getTimeline()[1]).toEqual([5000, "AFK\nOnline: 00:00"]);
   });
 
-  it("go to the new target after a switch", async () => {
+  it("are sent to the new target after a switch", async () => {
     const app = await launchBroadcast();
 
     await app.dispatch(connectToTarget(OTHER_TARGET));
@@ -176,7 +176,7 @@ describe("failing refreshes", () => {
 });
 
 describe("a pause", () => {
-  it("ends by itself when Wi-Fi returns, with one refresh and no backlog", async () => {
+  it("ends automatically when Wi-Fi returns, with one refresh and no backlog", async () => {
     const app = await launchBroadcast();
     await app.setNetworkType("none");
     await app.advanceTime(61_000);
@@ -198,7 +198,7 @@ describe("a pause", () => {
     });
   });
 
-  it("keeps the screen on", async () => {
+  it("holds a keep-awake tag", async () => {
     const app = await launchBroadcast();
 
     await app.setNetworkType("none");
@@ -241,7 +241,7 @@ describe("ending a broadcast", () => {
     },
   );
 
-  it("lets the screen turn off", async () => {
+  it("releases the keep-awake tag", async () => {
     const app = await launchBroadcast();
 
     await app.dispatch(stopBroadcast());

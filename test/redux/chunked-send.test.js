@@ -44,7 +44,7 @@ describe("after the first chunk", () => {
     await app.dispatch(sendChunks(CHUNKS, "typed"));
   });
 
-  it("gives each chunk its display duration, and at least 3 s", async () => {
+  it("displays each chunk for its display duration, and at least 3 s", async () => {
     await app.advanceTime(30_000);
 
     expect(app.udp.getTimeline()).toEqual([
@@ -54,7 +54,7 @@ describe("after the first chunk", () => {
     ]);
   });
 
-  it("keeps the screen on", () => {
+  it("holds a keep-awake tag", () => {
     expect([...app.services.keepAwake.activeTags]).toEqual(["chunked-send"]);
   });
 

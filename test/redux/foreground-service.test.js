@@ -136,7 +136,7 @@ describe("a refused service", () => {
     await app.dispatch(settingsChanged({ sendInBackground: true }));
   });
 
-  it("is reported to the player", () => {
+  it("shows a toast", () => {
     expect(app.getState().toast.messageKey).toBe("toasts.serviceRefused");
   });
 

@@ -132,7 +132,7 @@ describe("after the first keystroke", () => {
     expect(app.storage.writeCount).toBe(0);
   });
 
-  it("posts the final text as a usual message on Send", async () => {
+  it("sends the final text as a chat message on Send", async () => {
     await app.dispatch(typeDraft("hey"));
     await app.dispatch(sendDraft());
     await app.advanceTime(10_000);
@@ -140,13 +140,13 @@ describe("after the first keystroke", () => {
     expect(app.listener.getInputs().slice(1)).toEqual([["hey", true, true]]);
   });
 
-  it("clears the bubble when the box is emptied", async () => {
+  it("clears the bubble when the text input is emptied", async () => {
     await app.dispatch(typeDraft(""));
 
     expect(await getLaterTexts()).toEqual([""]);
   });
 
-  it("does not clear a message when the box is emptied", async () => {
+  it("does not clear a message when the text input is emptied", async () => {
     await app.dispatch(sendPhrase("Yes"));
     await app.dispatch(typeDraft(""));
 

@@ -104,7 +104,7 @@ describe("a video link", () => {
     await app.dispatch(sendVideoUrl("https://video.example/a"));
   });
 
-  it("gets no timer line", () => {
+  it("has no timer line", () => {
     expect(app.listener.getTexts()).toEqual(["https://video.example/a"]);
   });
 
@@ -124,7 +124,7 @@ describe("a queued message", () => {
     await app.sendText("second");
   });
 
-  it("is not called sent before it is", () => {
+  it("has the result queued", () => {
     expect(app.getHistory()[1]).toEqual(["second", "queued"]);
   });
 
@@ -134,7 +134,7 @@ describe("a queued message", () => {
     expect(app.getHistory()[1]).toEqual(["second", "replaced"]);
   });
 
-  it("is reported to the player when a newer one replaces it", async () => {
+  it("shows a toast when a newer one replaces it", async () => {
     await app.sendText("third");
 
     expect(app.getState().toast.messageKey).toBe("toasts.messageReplaced");
@@ -191,7 +191,7 @@ describe("a queued message", () => {
     expect(app.services.haptics.playFailureFeedback).toHaveBeenCalledTimes(1);
   });
 
-  it("survives a reconnection to the same target", async () => {
+  it("is retained on a reconnection to the same target", async () => {
     await app.dispatch(connectToTarget(TARGET));
     await app.advanceTime(1500);
 
@@ -261,7 +261,7 @@ describe("the network type", () => {
     ["ethernet", "sent"],
     ["cellular", "failed"],
     ["none", "failed"],
-  ])("%s gives the result %s", async (networkType, expectedResult) => {
+  ])("%s produces the result %s", async (networkType, expectedResult) => {
     const app = await launchStore({ networkType });
 
     await app.sendText("hello");

@@ -106,7 +106,7 @@ describe("reading", () => {
     });
   });
 
-  it("gives a missing slice field its default", async () => {
+  it("defaults a missing slice field", async () => {
     const state = await readState(
       createFakeStorage({ settings: { language: "ja" } }),
     );
@@ -114,7 +114,7 @@ describe("reading", () => {
     expect(state.settings).toMatchObject({ language: "ja", notifySound: true });
   });
 
-  it("gives a missing record field its default", async () => {
+  it("defaults a missing record field", async () => {
     const items = [{ id: "a", ip: "10.0.0.2", port: 9000 }];
 
     const state = await readState(createFakeStorage({ targets: { items } }));
@@ -276,7 +276,7 @@ describe("writing", () => {
       expect(app.storage.writeCount).toBe(1);
     });
 
-    it("is written at once on backgrounding", async () => {
+    it("is flushed on backgrounding", async () => {
       await app.setForeground(false);
 
       expect(app.storage.readSlice(sliceName).text).toBe("hey");

@@ -80,13 +80,16 @@ describe.each([3, 5])(
       },
     );
 
-    it.each(phases)("stay 1,500 ms apart from phase %i ms", async (phaseMs) => {
-      const times = (await getTimelineAfterBurst(phaseMs)).map(
-        ([time]) => time,
-      );
+    it.each(phases)(
+      "are at least 1,500 ms apart from phase %i ms",
+      async (phaseMs) => {
+        const times = (await getTimelineAfterBurst(phaseMs)).map(
+          ([time]) => time,
+        );
 
-      const gaps = times.slice(1).map((time, index) => time - times[index]);
-      expect(Math.min(...gaps)).toBeGreaterThanOrEqual(1500);
-    });
+        const gaps = times.slice(1).map((time, index) => time - times[index]);
+        expect(Math.min(...gaps)).toBeGreaterThanOrEqual(1500);
+      },
+    );
   },
 );

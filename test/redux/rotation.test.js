@@ -23,7 +23,7 @@ it.each([
   [5, "AACCAAC"],
   [15, "ACA"],
 ])(
-  "shows each chosen status for at least 10 s at an interval of %i s",
+  "shows each selected status for at least 10 s at an interval of %i s",
   async (intervalSec, expectedSequence) => {
     const app = await launchBroadcast({
       status: { intervalSec },
@@ -46,7 +46,7 @@ it("does not count paused time as display time", async () => {
   expect(app.listener.getTexts()).toEqual(["A", "A"]);
 });
 
-it("uses the status text when no saved status is chosen", async () => {
+it("uses the status text when no saved status is selected", async () => {
   const app = await launchBroadcast({
     savedStatuses: { isRotationOn: true, items: [SAVED_STATUSES.items[1]] },
   });
@@ -112,7 +112,7 @@ describe("on the second status of a rotation", () => {
       expect(await getNextTexts()).toBe("BBB");
     });
 
-    it("says that the rotation ended", () => {
+    it("reports that the rotation ended", () => {
       expect(app.getState().toast.messageKey).toBe("toasts.rotationEnded");
     });
   });

@@ -56,7 +56,7 @@ describe.each([false, true])(
         ).toEqual([]);
       }));
 
-    it("leaves no row queued", () =>
+    it("ends with no row queued", () =>
       assertForAllScenarios(options, (app) => {
         expect(
           app.getHistory().filter(([, result]) => result === "queued"),

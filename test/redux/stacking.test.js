@@ -93,7 +93,7 @@ describe("with ten messages waiting", () => {
     expect(app.getState().draft.text).toBe("one more");
   });
 
-  it("says that a further send is refused", async () => {
+  it("reports that a further send is refused", async () => {
     await app.sendText("one more");
 
     expect(app.getState().toast.messageKey).toBe("toasts.outboxFull");

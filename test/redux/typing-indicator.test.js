@@ -43,7 +43,7 @@ it.each([
   ["Send", () => app.dispatch(sendDraft())],
   ["emptying the box", () => app.dispatch(typeDraft(""))],
   ["backgrounding", () => app.setForeground(false)],
-])("sends false at once on %s", async (_title, stopTyping) => {
+])("sends false immediately on %s", async (_title, stopTyping) => {
   await stopTyping();
 
   expect(getTypingStatesAfterProbe()).toEqual([true, false]);

@@ -108,7 +108,7 @@ it("does not exceed a list's limit", async () => {
   ]);
 });
 
-it("says when it could not restore an item", async () => {
+it("reports when it could not restore an item", async () => {
   const { toast } = await dispatchAndUndo(deletePhrase("1"), addPhrase("new"));
 
   expect(toast.messageKey).toBe("toasts.undoRefused");

@@ -31,13 +31,13 @@ describe("under default settings", () => {
     expect(device.listener.getTexts()).toEqual(["caf\u00e9\n😀"]);
   });
 
-  it("clears the box on Send", async () => {
+  it("clears the text input on Send", async () => {
     await sendText("hello");
 
     expect(getField("Message")).toHaveDisplayValue("");
   });
 
-  it("gives haptic feedback on Send", async () => {
+  it("plays haptic feedback on Send", async () => {
     await sendText("hello");
 
     expect(device.services.haptics.playSendFeedback).toHaveBeenCalledTimes(1);
@@ -79,7 +79,7 @@ describe("under default settings", () => {
     expect(getButton("Send")).toBeEnabled();
   });
 
-  it("says that oversized text is not saved", async () => {
+  it("reports that oversized text is not saved", async () => {
     await fillField("Message", "x".repeat(2001));
 
     expect(screen.getByRole("alert")).toHaveTextContent(
@@ -93,7 +93,7 @@ describe("under default settings", () => {
     expect(getField("Message")).toHaveDisplayValue("x".repeat(2001));
   });
 
-  it("says how much to cut when ten parts are not enough", async () => {
+  it("reports the excess length beyond ten chunks", async () => {
     await fillField("Message", "x".repeat(1390));
 
     expect(screen.getByRole("alert")).toHaveTextContent(
@@ -167,13 +167,13 @@ describe("with the timer on", () => {
     expect(screen.getByText("19 / 144")).toBeOnTheScreen();
   });
 
-  it("says that the timer line is added", () => {
+  it("reports that the timer line is added", () => {
     expect(
       screen.getByText("“Online: 01:05” is added to each message."),
     ).toBeOnTheScreen();
   });
 
-  it("says when the timer line does not fit", async () => {
+  it("reports when the timer line does not fit", async () => {
     await fillField("Message", "x".repeat(140));
 
     expect(screen.getByText(/timer doesn't fit/)).toBeOnTheScreen();
@@ -194,11 +194,11 @@ describe("with live text that does not fit below a 132-unit message", () => {
     await fillField("Message", "and one more thing");
   });
 
-  it("says that live typing waits", () => {
+  it("reports that live typing waits", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/^Live typing waits/);
   });
 
-  it("says that live typing is on after the display duration", async () => {
+  it("reports that live typing is on after the display duration", async () => {
     await advanceTime(13_200);
 
     expect(screen.getByRole("alert")).toHaveTextContent(/^Live typing is on/);

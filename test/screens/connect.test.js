@@ -204,7 +204,7 @@ describe("with saved targets", () => {
     ]);
   });
 
-  it("leads to Chat from any tab", async () => {
+  it("navigates to Chat from any tab", async () => {
     await pressButton(/^Desk PC,/);
 
     expect(getTab("Chat")).toBeSelected();
@@ -220,7 +220,7 @@ describe("with saved targets", () => {
     ]);
   });
 
-  it("stays on Connect with no Back button after the active target is deleted", async () => {
+  it("remains on Connect with no Back button after the active target is deleted", async () => {
     await pressButton("Delete My Quest");
 
     expect(getButton("Connect")).toBeOnTheScreen();
@@ -250,7 +250,7 @@ describe("with saved targets", () => {
     ]);
   });
 
-  it("says that a new name replaces the saved one", async () => {
+  it("reports that a new name replaces the saved one", async () => {
     await fillField("IP address", "192.168.1.31");
 
     await fillField("Name", "Quest");
@@ -260,7 +260,7 @@ describe("with saved targets", () => {
     );
   });
 
-  it("leads back to Chat after the active target's deletion is undone", async () => {
+  it("navigates back to Chat after the active target's deletion is undone", async () => {
     await pressButton("Delete My Quest");
     await pressButton("Undo");
 

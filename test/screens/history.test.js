@@ -50,7 +50,7 @@ describe("with stored rows", () => {
     expect(getHistoryRowNames()).toEqual(ROW_NAMES);
   });
 
-  it("refills the box from a pressed row", async () => {
+  it("refills the text input from a pressed row", async () => {
     await pressButton(/^middle/);
 
     expect(getField("Message")).toHaveDisplayValue("middle");

@@ -66,7 +66,7 @@ describe("after a send", () => {
     expect(screen.getByText("Last sent · 21:42")).toBeOnTheScreen();
   });
 
-  it("says that a message is waiting", async () => {
+  it("reports that a message is waiting", async () => {
     await sendText("next");
 
     expect(screen.getByText("Waiting to send: 1")).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe("after a send", () => {
       await advanceTime(1500);
     });
 
-    it("says that a send failed", () => {
+    it("reports that a send failed", () => {
       expect(screen.getByText("Latest send failed")).toBeOnTheScreen();
     });
 
@@ -155,7 +155,7 @@ describe("after a send", () => {
       expect(getHistoryRowNames()).toEqual(["the, 21:42, Sent"]);
     });
 
-    it("gives a failed edit its own row", async () => {
+    it("adds a separate row for a failed edit", async () => {
       device.udp.isFailing = true;
 
       await sendEdit();

@@ -98,7 +98,7 @@ describe("the board", () => {
     await pressControl("radio", "Boundaries");
   });
 
-  it("keeps the screen on", () => {
+  it("holds a keep-awake tag", () => {
     expect([...device.services.keepAwake.activeTags]).toEqual(["phrases"]);
   });
 
@@ -151,7 +151,7 @@ describe("the editor", () => {
     ["Edit Yes", "Keep editing", "New phrase"],
     ["Edit Yes", "Discard", "Phrase"],
   ])(
-    "with unsaved text, %j and %j lead to the control %j",
+    "with unsaved text, %j and %j show the control %j",
     async (buttonName, answer, expectedLabel) => {
       await fillField("New phrase", "Follow me");
 

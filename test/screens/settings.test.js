@@ -55,7 +55,7 @@ it.each([
   },
 );
 
-it("applies a language at once", async () => {
+it("applies a language immediately", async () => {
   await pressButton("Language");
 
   await pressControl("radio", "日本語");
@@ -103,7 +103,7 @@ describe("the resolver address", () => {
     [" https://other.example ", "https://other.example/"],
     ["", null],
     ["resolver", RESOLVER_URL],
-  ])("left as %j is stored as %j", async (text, expectedUrl) => {
+  ])("entered as %j is stored as %j on Back", async (text, expectedUrl) => {
     await fillField("Resolver address", text);
 
     await pressButton("Back");
@@ -116,7 +116,7 @@ it.each([
   ["Clear", 0],
   ["Cancel", 1],
 ])(
-  "answering %j to Clear all history leaves %i messages",
+  "answering %j to Clear all history retains %i messages",
   async (buttonName, expectedCount) => {
     await pressButton("Clear all history");
 

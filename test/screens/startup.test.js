@@ -31,11 +31,11 @@ describe("when a read takes 30 s", () => {
     await advanceTime(29_000);
   });
 
-  it("writes nothing meanwhile", () => {
+  it("writes nothing while the read is pending", () => {
     expect(device.storage.writeCount).toBe(0);
   });
 
-  it("offers to continue meanwhile", () => {
+  it("shows Continue without saving while the read is pending", () => {
     expect(getButton("Continue without saving")).toBeOnTheScreen();
   });
 
@@ -76,7 +76,7 @@ describe("when a read is rejected", () => {
   });
 });
 
-it("tells the player about a corrupt slice", async () => {
+it("shows a banner for a corrupt slice", async () => {
   device.storage.entries.set("headnote:settings", "{");
 
   await renderRoutes(device);
@@ -92,7 +92,7 @@ describe("with errors that the libraries log", () => {
   });
   afterEach(() => consoleError.mockRestore());
 
-  it("tells the player about a failed write", async () => {
+  it("shows a banner for a failed write", async () => {
     await renderRoutes(device);
     device.storage.setItem = () => Promise.reject(new Error("Disk full"));
 

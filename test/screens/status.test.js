@@ -35,7 +35,7 @@ it("disables Start with neither text nor timer", async () => {
   expect(getButton("Start")).toBeDisabled();
 });
 
-it("sends the timer line alone when the text is empty", async () => {
+it("sends only the timer line when the text is empty", async () => {
   const { listener } = await renderStatus();
   await pressControl("switch", "Show online timer");
 
@@ -137,14 +137,17 @@ describe("with a running timer", () => {
   it.each([
     ["Reset timer", "Yes\nOnline: 00:00"],
     ["Keep counting", "Yes\nOnline: 08:05"],
-  ])("offers %j after seven hours away", async (buttonName, expectedText) => {
-    await restartApp({ downtimeMs: 7 * 3_600_000 });
+  ])(
+    "offers %j after seven hours of downtime",
+    async (buttonName, expectedText) => {
+      await restartApp({ downtimeMs: 7 * 3_600_000 });
 
-    await pressButton(buttonName);
-    await pressButton("Yes");
+      await pressButton(buttonName);
+      await pressButton("Yes");
 
-    expect(device.listener.getTexts()).toEqual([expectedText]);
-  });
+      expect(device.listener.getTexts()).toEqual([expectedText]);
+    },
+  );
 });
 
 describe("while broadcasting", () => {
@@ -170,7 +173,7 @@ describe("while broadcasting", () => {
     expect(device.udp.getTimeline()[1]).toEqual([12_000, "AFK"]);
   });
 
-  it("lets a screen reader adjust the interval", async () => {
+  it("increments the interval on the accessibility action", async () => {
     const slider = screen.getByRole("adjustable", { name: "Refresh interval" });
 
     await runAndSettle(() =>

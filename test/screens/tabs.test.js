@@ -52,7 +52,7 @@ describe("with no target", () => {
   );
 
   it.each(["/settings", "/instructions", "/edit-phrases", "/saved-statuses"])(
-    "leads back to Connect after a link to %s",
+    "navigates back to Connect after a link to %s",
     async (url) => {
       await renderApp({ url, stored: NO_TARGETS });
 

@@ -168,7 +168,7 @@ describe("with the switch on and no resolver", () => {
     expect(device.services.fetch).not.toHaveBeenCalled();
   });
 
-  it("points to the resolver setting", async () => {
+  it("links to the resolver setting", async () => {
     await sendLink(SHORT_YOUTUBE_URL);
 
     await pressButton("Add a resolver in Settings");
@@ -218,7 +218,7 @@ describe("with 20 recent links", () => {
   });
 });
 
-it("refreshes the status at once on Resume now", async () => {
+it("refreshes the status immediately on Resume now", async () => {
   device = await renderApp({
     url: "/status-message",
     stored: { status: { text: "AFK" } },

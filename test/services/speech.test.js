@@ -57,7 +57,7 @@ describe("permission", () => {
     expect(await speech.getPermission()).toBe("undetermined");
   });
 
-  it("stays denied after a denied request, although Android could ask again", async () => {
+  it("remains denied after a denied request, although Android could ask again", async () => {
     const { speech } = createSpeech({
       permissionAnswer: "denied",
       canAskAgain: true,

@@ -174,7 +174,7 @@ describe("discardSocket", () => {
     expect(getSentBytes()).toEqual([1]);
   });
 
-  it("gives a later send a new socket", async () => {
+  it("binds a new socket for a later send", async () => {
     sendByte(1);
 
     udp.discardSocket();

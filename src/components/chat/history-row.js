@@ -63,7 +63,7 @@ function MessageRow({ message, focusInput }) {
       accessibilityHint={t("history.refillHint")}
       menuTitle={title}
       actions={text ? [repeatAction, saveAction] : [repeatAction]}
-      // A queued row must stay to show whether its message was sent.
+      // A queued row is retained until it has a final result.
       canDelete={result !== MessageResult.QUEUED}
       onPress={text ? refillInput : undefined}
       onDelete={() => dispatch(deleteMessage(id))}

@@ -100,7 +100,7 @@ function ConnectionTest({ target }) {
   );
   const isGameFound = games.some(({ ip }) => ip === target.ip);
 
-  // On a small phone they appear below the fold.
+  // On a small phone they are outside the viewport.
   function revealRemedies() {
     scrollRef.current.scrollToEnd();
   }

@@ -17,7 +17,7 @@ import { ResolverTestResult } from "./resolver-test-result";
 
 /**
  * Saves when the player ends editing, not on a keystroke or on leaving the app:
- * the start of an address can be a valid address on somebody else's host.
+ * the start of an address can be a valid address on a third party's host.
  */
 export function ResolverField() {
   const { t } = useTranslation();

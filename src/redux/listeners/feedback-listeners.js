@@ -29,7 +29,7 @@ function reportsUnsentText(action) {
   );
 }
 
-// A toast raised in the background waits until the player can see it.
+// The timeout of a toast starts only in the foreground.
 const selectVisibleToast = (state) =>
   selectIsForeground(state) ? selectToast(state) : null;
 

@@ -33,7 +33,7 @@ export function addPersistenceListeners(listeners) {
       appBackgrounded.match(action) ||
       (!isContinuousInput(action) && hasPersistedChange(state, previousState)),
     async effect(_action, { subscribe, unsubscribe, extra }) {
-      // Waiting one microtask lets the packet leave first, and turns all the
+      // One microtask of delay puts the packet first, and batches all the
       // actions of one tap into one write.
       unsubscribe();
       await Promise.resolve();
