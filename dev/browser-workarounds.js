@@ -24,3 +24,27 @@ document.addEventListener(
   },
   { capture: true },
 );
+
+// An emulated touch ends in a click even after a long press, which would hit the
+// menu that the press opened.
+const LONG_PRESS_MS = 450;
+let touchStartedAtMs = 0;
+document.addEventListener(
+  "touchstart",
+  ({ timeStamp }) => {
+    touchStartedAtMs = timeStamp;
+  },
+  { capture: true },
+);
+document.addEventListener(
+  "touchend",
+  (event) => {
+    if (
+      event.cancelable &&
+      event.timeStamp - touchStartedAtMs >= LONG_PRESS_MS
+    ) {
+      event.preventDefault();
+    }
+  },
+  { capture: true },
+);

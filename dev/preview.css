@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* Otherwise an emulated touch on a drag handle scrolls the list. */
+#root [aria-hidden="true"][tabindex="-1"] {
+  touch-action: none;
+}
+
 /* A browser would let the Tab key into hidden tabs and decorative switches. */
 #root [aria-hidden="true"] :is(button, input, textarea, [tabindex="0"]) {
   visibility: hidden;

@@ -27,7 +27,11 @@ function renderTabBar(tabBarProps) {
 function TabsHeader() {
   const target = useSelector(selectActiveTarget);
   const isShortScreen = useIsShortScreen();
-  return target && !isShortScreen && <TargetHeader target={target} />;
+  return target && !isShortScreen ? (
+    <TargetHeader target={target} />
+  ) : (
+    <View className="h-1" />
+  );
 }
 
 export default function TabsLayout() {
