@@ -4,7 +4,7 @@ const englishTexts = require("./src/lang/native/en.json");
 
 const APPLICATION_ID = "app.headnote.chatbox";
 // The stores require a higher number for each upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const LANGUAGES = ["en", "ja", "ko", "zh-Hans", "zh-Hant", "es", "fr", "de"];
 
 module.exports = {

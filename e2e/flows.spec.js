@@ -144,3 +144,17 @@ test("sends a link that the resolver stand-in resolved", async ({
     .poll(listener.getInputs)
     .toEqual([["https://cdn.example/video.mp4", false, false]]);
 });
+
+test("does not store a half-typed resolver address on backgrounding", async ({
+  page,
+}) => {
+  await getControl(page, "button", "Settings").click();
+  await getControl(page, "textbox", "Resolver address").fill(
+    "https://resolver.ex",
+  );
+
+  await page.getByText("Simulate background").click();
+  await page.reload();
+
+  await expect(getControl(page, "textbox", "Resolver address")).toHaveValue("");
+});

@@ -49,6 +49,7 @@
 }
 
 #simulator label {
+  position: relative;
   display: flex;
   align-items: center;
   gap: 10px;
@@ -60,6 +61,14 @@
   width: 18px;
   height: 18px;
   accent-color: var(--accent);
+}
+
+/* Covers the label, because a click on a label would focus its checkbox. */
+#simulator input::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+  cursor: pointer;
 }
 
 #simulator dl > div {

@@ -28,7 +28,8 @@ function ConditionCheckbox({ condition, label }) {
     condition.isActive,
   );
   return (
-    <label>
+    // On a phone, no condition takes the focus from a text input.
+    <label onMouseDown={(event) => event.preventDefault()}>
       <input
         type="checkbox"
         checked={isActive}

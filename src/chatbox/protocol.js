@@ -5,8 +5,6 @@ export const DEFAULT_OSC_PORT = 9000;
 /** In UTF-16 code units, as the game counts. */
 export const MAX_MESSAGE_LENGTH = 144;
 export const MAX_LINE_COUNT = 9;
-export const NARROW_CHARACTERS_PER_LINE = 29;
-export const WIDE_CHARACTERS_PER_LINE = 15;
 
 /** The game skips messages that arrive less than about 1,000 ms apart. */
 export const MIN_SEND_INTERVAL_MS = 1500;

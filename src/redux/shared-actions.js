@@ -6,7 +6,7 @@ import { createAction } from "@reduxjs/toolkit";
  * Adds the current time to the payload, so that reducers stay pure: `timestamp`
  * in ISO 8601, and `nowMs` on the monotonic clock.
  */
-export function addCurrentTime(payload) {
+function addCurrentTime(payload) {
   return {
     payload: {
       ...payload,

@@ -60,6 +60,11 @@ it("makes a deleted active target active again", async () => {
 });
 
 it.each([
+  [
+    "both targets",
+    [deleteTarget(TARGET.id), deleteTarget(OTHER_TARGET.id)],
+    "192.168.1.20",
+  ],
   ["an inactive target", [deleteTarget(OTHER_TARGET.id)], "192.168.1.20"],
   [
     "a target that another has replaced",
