@@ -17,6 +17,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Text with no break opportunity, such as a URL, wraps as on a phone. */
+div[dir="auto"] {
+  min-width: 0;
+}
+
 /* A phone draws no focus ring: the input's frame shows the focus. */
 #root :is(input, textarea) {
   outline: none;
