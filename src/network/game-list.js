@@ -1,4 +1,5 @@
 import { DEFAULT_OSC_PORT } from "../chatbox/protocol";
+import { formatAddress, hasSameAddress } from "./address";
 import { parseGameResponse } from "./mdns-packets";
 import { isInPhoneSubnet } from "./subnet";
 
@@ -25,7 +26,7 @@ export function updateGameList(games, { bytes, ip }, network) {
   }
   // The game takes a new name at each launch, so an equal address is replaced too.
   const otherGames = games.filter(
-    (game) => game !== namedGame && (game.ip !== ip || game.port !== port),
+    (game) => game !== namedGame && !hasSameAddress(game, { ip, port }),
   );
   return otherGames.length < MAX_GAME_COUNT
     ? [...otherGames, { name, ip, port }]
@@ -33,6 +34,6 @@ export function updateGameList(games, { bytes, ip }, network) {
 }
 
 /** Omits the port if it is the default. */
-export function formatGameAddress({ ip, port }) {
-  return port === DEFAULT_OSC_PORT ? ip : `${ip}:${port}`;
+export function formatGameAddress(game) {
+  return game.port === DEFAULT_OSC_PORT ? game.ip : formatAddress(game);
 }

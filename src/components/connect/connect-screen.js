@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useTargetForm } from "../../hooks/use-target-form";
+import { hasSameAddress } from "../../network/address";
 import { parseLabelField } from "../../network/target-form";
 import { selectHasLocalNetwork } from "../../redux/slices/device-slice";
 import {
@@ -74,8 +75,8 @@ export function ConnectScreen() {
 
   /** A name and kind in the form apply only to a game that is not yet saved. */
   function connectToGame({ ip, port }) {
-    const isSaved = targets.some(
-      (target) => target.ip === ip && target.port === port,
+    const isSaved = targets.some((target) =>
+      hasSameAddress(target, { ip, port }),
     );
     const label = parseLabelField(form.values.label).label || ip;
     connectTo(

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { useTimestampFormatters } from "../../hooks/use-timestamp-formatters";
+import { formatAddress } from "../../network/address";
 import { deleteTarget } from "../../redux/thunks/delete-thunks";
 import { EditDeleteButtons } from "../edit-delete-buttons";
 import { Row } from "../row";
@@ -15,11 +16,11 @@ export function SavedTargetRow({ target, canConnect, onConnect }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatDayAndTime } = useTimestampFormatters();
-  const { id, label, ip, port, kind, lastConnectedAt, isActive } = target;
+  const { id, label, ip, kind, lastConnectedAt, isActive } = target;
   const usage = isActive
     ? t("connect.inUse")
     : lastConnectedAt && formatDayAndTime(lastConnectedAt);
-  const details = [`${ip}:${port}`, usage].filter(Boolean);
+  const details = [formatAddress(target), usage].filter(Boolean);
 
   return (
     <View className="rounded-2xl bg-surface pr-1">

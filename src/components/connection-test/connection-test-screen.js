@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { MessageResult } from "../../constants/states";
 import { useAnnouncedGames } from "../../hooks/use-announced-games";
+import { formatAddress, hasSameAddress } from "../../network/address";
 import { selectActiveTarget } from "../../redux/slices/targets-slice";
 import {
   confirmActiveTarget,
@@ -95,9 +96,7 @@ function ConnectionTest({ target }) {
   const games = foundGame
     ? [{ ip: target.ip, port: foundGame.port ?? target.port }]
     : announcedGames;
-  const isGameAtTarget = games.some(
-    ({ ip, port }) => ip === target.ip && port === target.port,
-  );
+  const isGameAtTarget = games.some((game) => hasSameAddress(game, target));
   const isGameFound = games.some(({ ip }) => ip === target.ip);
 
   // On a small phone they are outside the viewport.
@@ -142,10 +141,7 @@ function ConnectionTest({ target }) {
             <WifiBanner />
             {!isGameAtTarget &&
               games.map((game) => (
-                <OtherAddressOffer
-                  key={`${game.ip}:${game.port}`}
-                  game={game}
-                />
+                <OtherAddressOffer key={formatAddress(game)} game={game} />
               ))}
           </>
         }

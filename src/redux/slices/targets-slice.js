@@ -1,10 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { formatAddress, hasSameAddress } from "../../network/address";
 import { createListReducers, findIndex } from "./list-reducers";
-
-function formatAddress({ ip, port }) {
-  return `${ip}:${port}`;
-}
 
 const list = createListReducers({ maxCount: Infinity, getKey: formatAddress });
 
@@ -46,10 +43,8 @@ export const selectTargets = (state) => state.targets.items;
 export const selectActiveTarget = (state) =>
   selectTargets(state).find(({ isActive }) => isActive);
 
-export const selectTargetByAddress = (state, { ip, port }) =>
-  selectTargets(state).find(
-    (target) => target.ip === ip && target.port === port,
-  );
+export const selectTargetByAddress = (state, address) =>
+  selectTargets(state).find((target) => hasSameAddress(target, address));
 
 export function selectActiveAddress(state) {
   const target = selectActiveTarget(state);
