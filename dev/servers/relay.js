@@ -5,8 +5,8 @@ const consumers = require("node:stream/consumers");
 const { pipeline } = require("node:stream/promises");
 const { promisify } = require("node:util");
 
-const { encodeAnnouncement, isGameQuery } = require("./game-announcement");
 const { LOOPBACK_IP, startLoopbackServer } = require("./loopback-server");
+const { encodeGameResponse, isGameQuery } = require("./mdns-responses");
 
 const LOOPBACK_HOSTNAMES = [LOOPBACK_IP, "localhost"];
 
@@ -66,10 +66,12 @@ async function routeRequest(request, response, simulator) {
   } else if (route === "POST /fetch") {
     await relayFetch(request, response);
   } else if (route === "GET /mdns") {
-    response.end(encodeAnnouncement(simulator.port));
+    response.end(encodeGameResponse({ port: simulator.port }));
   } else if (route === "POST /mdns") {
     const query = await consumers.buffer(request);
-    response.end(isGameQuery(query) ? encodeAnnouncement(simulator.port) : "");
+    response.end(
+      isGameQuery(query) ? encodeGameResponse({ port: simulator.port }) : "",
+    );
   } else if (route === "GET /simulator") {
     streamSimulatorState(response, simulator);
   } else {

@@ -1,22 +1,11 @@
 import { joinStack } from "../../src/chatbox/message-stack";
 import { planNextSend } from "../../src/chatbox/plan-next-send";
+import { chatboxSlice } from "../../src/redux/slices/chatbox-slice";
 
 const NOW_MS = 100_000;
 
 const IDLE_STATE = {
-  outbox: [],
-  chunkedSend: null,
-  isChunkRequested: false,
-  pendingLiveText: null,
-  activeSend: null,
-  displayedMessages: [],
-  displayedLiveText: "",
-  rateLimitedUntilMs: 0,
-  chunkHoldUntilMs: 0,
-  refreshHoldUntilMs: 0,
-  linkHoldUntilMs: null,
-  refreshCycleStartedAtMs: -Infinity,
-  lastMessageAtMs: -Infinity,
+  ...chatboxSlice.getInitialState(),
   isStacking: false,
   hasLocalNetwork: true,
   isForeground: true,

@@ -1,11 +1,16 @@
 import { once } from "node:events";
 import http from "node:http";
+import consumers from "node:stream/consumers";
 
 import { encode, Message } from "node-osc";
 
 import { startChatboxSimulator } from "../../dev/servers/chatbox-simulator";
 import { startRelay } from "../../dev/servers/relay";
 import { startResolverStandIn } from "../../dev/servers/resolver-stand-in";
+import {
+  encodeGameQuery,
+  parseGameResponse,
+} from "../../src/network/mdns-packets";
 import { nodeFetch, waitUntil } from "./node-globals";
 
 let simulator;
@@ -90,6 +95,17 @@ it.each([
     expect(response.resume().statusCode).toBe(expected);
   },
 );
+
+it("answers an mDNS query as the game", async () => {
+  const request = http.request(`${relay.baseUrl}/mdns`, { method: "POST" });
+  request.end(encodeGameQuery(1));
+
+  const [response] = await once(request, "response");
+
+  expect(parseGameResponse(await consumers.buffer(response))).toMatchObject({
+    name: "VRChat-Client-A1B2C3",
+  });
+});
 
 describe("the fetch route", () => {
   it("reports a redirect without following it", async () => {

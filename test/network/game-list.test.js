@@ -7,7 +7,7 @@ import { NETWORKS } from "../fakes/fake-services";
 import {
   createGameResponse,
   encodeGameResponse,
-} from "../fixtures/mdns-responses";
+} from "../../dev/servers/mdns-responses";
 import { PROPERTY_OPTIONS } from "../harness/property";
 
 const QUERY_SERVICE = { service: "_oscjson._tcp.local", port: 51234 };

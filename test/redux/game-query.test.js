@@ -1,4 +1,4 @@
-import { encodeGameResponse } from "../fixtures/mdns-responses";
+import { encodeGameResponse } from "../../dev/servers/mdns-responses";
 import { launchStore } from "../harness/launch-store";
 
 let app;

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { encodeGameResponse } from "../fixtures/mdns-responses";
+import { encodeGameResponse } from "../../dev/servers/mdns-responses";
 import { NO_TARGETS, TARGET } from "../fixtures/records";
 import {
   advanceTime,

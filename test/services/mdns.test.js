@@ -14,7 +14,7 @@ import { createMdnsService } from "../../src/services/mdns";
 import { waitUntil } from "../dev/node-globals";
 import { NETWORKS } from "../fakes/fake-services";
 import { createLoopbackUdpNativeModule } from "../fakes/loopback-udp-native-module";
-import { createGameResponse } from "../fixtures/mdns-responses";
+import { createGameResponse } from "../../dev/servers/mdns-responses";
 
 let responders;
 let native;
