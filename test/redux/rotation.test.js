@@ -1,3 +1,5 @@
+import { prepareText } from "../../src/chatbox/text";
+import { LANGUAGE_CODES } from "../../src/lang/languages";
 import {
   savedStatusMoved,
   savedStatusUpdated,
@@ -7,7 +9,7 @@ import {
   refillStatusText,
   updateBroadcast,
 } from "../../src/redux/thunks/status-thunks";
-import { launchBroadcast } from "../harness/launch-store";
+import { launchBroadcast, launchStore } from "../harness/launch-store";
 
 const SAVED_STATUSES = {
   isRotationOn: true,
@@ -117,3 +119,13 @@ describe("on the second status of a rotation", () => {
     });
   });
 });
+
+it.each(LANGUAGE_CODES)(
+  "has only prepared text in the starters of %s",
+  async (language) => {
+    const app = await launchStore({ stored: { settings: { language } } });
+
+    const texts = app.getState().savedStatuses.items.map(({ text }) => text);
+    expect(texts.filter((text) => text === prepareText(text))).toHaveLength(4);
+  },
+);

@@ -20,7 +20,7 @@ export function SaveStatusCard() {
   );
   if (
     text === "" ||
-    savedStatuses.some((savedStatus) => savedStatus.text.trim() === text)
+    savedStatuses.some((savedStatus) => savedStatus.text === text)
   ) {
     return null;
   }
