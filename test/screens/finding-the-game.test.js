@@ -53,6 +53,31 @@ describe("with a game announced on Connect", () => {
     expect(getButton("Change device")).toHaveTextContent(/VRChat found/);
   });
 
+  it.each([
+    [30, ["n".repeat(30)]],
+    [31, []],
+  ])(
+    "after a tap with a name of %i units, stores the labels %j",
+    async (length, expectedLabels) => {
+      await fillField("Name", "n".repeat(length));
+
+      await pressButton("VRChat at 192.168.1.20");
+      await advanceTime(15_000);
+
+      expect(
+        device.storage.readSlice("targets").items.map(({ label }) => label),
+      ).toEqual(expectedLabels);
+    },
+  );
+
+  it("reports a name that is too long before a tap", async () => {
+    await fillField("Name", "n".repeat(31));
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "A name can have up to 30 characters.",
+    );
+  });
+
   it("does not render for 10,000 packets that change nothing", async () => {
     const packets = [
       encodeGameResponse(),

@@ -78,10 +78,12 @@ export function ConnectScreen() {
     const isSaved = targets.some((target) =>
       hasSameAddress(target, { ip, port }),
     );
-    const label = parseLabelField(form.values.label).label || ip;
-    connectTo(
-      isSaved ? { ip, port } : { ip, port, label, kind: form.values.kind },
-    );
+    const { label, error } = parseLabelField(form.values.label);
+    if (isSaved) {
+      connectTo({ ip, port });
+    } else if (!error) {
+      connectTo({ ip, port, label: label || ip, kind: form.values.kind });
+    }
   }
 
   function submitForm() {

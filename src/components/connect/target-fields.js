@@ -22,7 +22,8 @@ export function TargetFields({ form, ipInputRef, onSubmit }) {
     if (errors[name] === "oversized") {
       return getOversizedMessage(t);
     }
-    if (errors[name] && showsErrors) {
+    // Every other error can be incomplete input, so it waits for a submission.
+    if (errors[name] === "tooLong" || (errors[name] && showsErrors)) {
       return t(`connect.errors.${name}.${errors[name]}`, {
         max: MAX_TARGET_LABEL_LENGTH,
         ip: exampleIp,
