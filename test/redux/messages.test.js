@@ -3,10 +3,12 @@ import { settingsChanged } from "../../src/redux/slices/settings-slice";
 import { timerToggled } from "../../src/redux/slices/status-slice";
 import {
   clearHistory,
+  deleteMessage,
   deleteTarget,
 } from "../../src/redux/thunks/delete-thunks";
 import {
   clearChatbox,
+  editMessage,
   retryMessage,
 } from "../../src/redux/thunks/message-thunks";
 import { connectToTarget } from "../../src/redux/thunks/target-thunks";
@@ -301,4 +303,59 @@ it.each([
   await changeDevice(app);
 
   expect(app.udp.discardSocket).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ["video", "https://video.example/a", [false, false]],
+  ["status", "AFK", [true, true]],
+])(
+  "retries a %s row with the flags of its kind",
+  async (source, text, expectedFlags) => {
+    const row = createMessageRecord(text, { source, result: "failed" });
+    const app = await launchStore({ stored: { messages: { items: [row] } } });
+
+    await app.dispatch(retryMessage(row));
+
+    expect(app.listener.getInputs()).toEqual([[text, ...expectedFlags]]);
+  },
+);
+
+it("loads a link that was queued at a crash as failed", async () => {
+  const previousApp = await launchStore();
+  await previousApp.sendText("first");
+  await previousApp.dispatch(sendVideoUrl("https://video.example/a"));
+
+  const app = await previousApp.restart({ isCrash: true });
+
+  expect(app.getState().videoLinks.items).toMatchObject([{ result: "failed" }]);
+});
+
+describe("an edit", () => {
+  function launchWithRow(fields) {
+    const items = [createMessageRecord("teh", { id: "a", ...fields })];
+    return launchStore({ stored: { ...TIMER_ON, messages: { items } } });
+  }
+
+  it.each([
+    [true, "the\nOnline: 01:05"],
+    [false, "the"],
+  ])(
+    "of a row with hasTimerLine %s sends %j",
+    async (hasTimerLine, expectedText) => {
+      const app = await launchWithRow({ hasTimerLine });
+
+      await app.dispatch(editMessage("a", "the"));
+
+      expect(app.listener.getTexts()).toEqual([expectedText]);
+    },
+  );
+
+  it("gets a row if the original was deleted", async () => {
+    const app = await launchWithRow();
+    await app.dispatch(deleteMessage("a"));
+
+    await app.dispatch(editMessage("a", "the"));
+
+    expect(app.getHistory()).toEqual([["the", "sent"]]);
+  });
 });

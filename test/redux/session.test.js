@@ -173,3 +173,13 @@ it("writes 12 times in an hour of broadcasting", async () => {
 
   expect(app.storage.writeCount).toBe(12);
 });
+
+it("writes lastForegroundAt after 5 minutes in the foreground with no broadcast", async () => {
+  const app = await launchStore();
+
+  await app.advanceTime(5 * 60_000);
+
+  expect(app.storage.readSlice("status").lastForegroundAt).toBe(
+    new Date().toISOString(),
+  );
+});

@@ -1,12 +1,15 @@
 import { NativeModules } from "react-native";
 
+import { clearHistory } from "../../src/redux/thunks/delete-thunks";
 import { sendDraft, typeDraft } from "../../src/redux/thunks/draft-thunks";
 import {
   clearChatbox,
   editMessage,
 } from "../../src/redux/thunks/message-thunks";
+import { startBroadcast } from "../../src/redux/thunks/status-thunks";
+import { connectToTarget } from "../../src/redux/thunks/target-thunks";
 import { createClockService } from "../../src/services/clock";
-import { getTimestampMinutesAgo } from "../fixtures/records";
+import { getTimestampMinutesAgo, OTHER_TARGET } from "../fixtures/records";
 import {
   launchBroadcast,
   launchStore,
@@ -75,6 +78,20 @@ it("delays a refresh by 15 s", async () => {
   expect(app.udp.getTimeline()[2]).toEqual([17_000, "AFK"]);
 });
 
+it.each([
+  ["Clear all history", clearHistory()],
+  ["a target switch", connectToTarget(OTHER_TARGET)],
+])("does not repeat a displayed message after %s", async (_title, action) => {
+  const app = await launchStore({ stored: STACKING_ON });
+  await app.sendText("old");
+
+  await app.dispatch(action);
+  await app.sendText("new");
+  await app.advanceTime(1500);
+
+  expect(app.listener.getTexts()).toEqual(["old", "new"]);
+});
+
 describe("with ten messages waiting", () => {
   let app;
 
@@ -97,6 +114,12 @@ describe("with ten messages waiting", () => {
     await app.sendText("one more");
 
     expect(app.getState().toast.messageKey).toBe("toasts.outboxFull");
+  });
+
+  it("refuses Start", async () => {
+    await app.dispatch(startBroadcast());
+
+    expect(app.getState().status.state).toBe("idle");
   });
 
   it("sends Clear first, and repeats nothing after it", async () => {

@@ -221,3 +221,18 @@ it.each([
     expect([...services.keepAwake.activeTags]).toEqual(expectedTags);
   },
 );
+
+it.each([
+  ["a restored draft", "private", "wifi", /^Live typing is paused/],
+  ["no Wi-Fi", "", "none", /^Live typing can't send now/],
+])(
+  "reports that live typing is inactive with %s",
+  async (_title, text, networkType, expectedText) => {
+    await renderApp({
+      networkType,
+      stored: { settings: { liveTyping: true }, draft: { text } },
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

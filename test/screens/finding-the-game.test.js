@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { encodeGameResponse } from "../../dev/servers/mdns-responses";
-import { NO_TARGETS, TARGET } from "../fixtures/records";
+import { NO_TARGETS, OTHER_TARGET, TARGET } from "../fixtures/records";
 import {
   advanceTime,
   fillField,
@@ -155,6 +155,32 @@ it.each([
     expect(screen.queryAllByText(REMINDER_TEXT)).toHaveLength(expectedCount);
   },
 );
+
+it("reports a test that could not be sent", async () => {
+  const { udp } = await renderApp();
+  udp.isFailing = true;
+
+  await pressButton("Test connection");
+
+  expect(
+    screen.getByText("This phone couldn't send the test."),
+  ).toBeOnTheScreen();
+});
+
+it("activates the saved target at the game's address on Update device", async () => {
+  device = await renderApp({
+    stored: { targets: { items: [TARGET, OTHER_TARGET] } },
+  });
+  await pressButton("Test connection");
+  await announceGame(OTHER_TARGET.ip);
+
+  await pressButton("Update device");
+
+  expect(device.storage.readSlice("targets").items).toMatchObject([
+    { label: "Desk PC", isActive: true },
+    { label: "My Quest", ip: "192.168.1.20" },
+  ]);
+});
 
 describe("during the connection test", () => {
   beforeEach(async () => {

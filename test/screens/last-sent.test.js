@@ -54,6 +54,14 @@ it("shows the game's line breaks", async () => {
   expect(getBubbleText()).toBe(`${"W".repeat(16)}\nWWWW`);
 });
 
+it("shows live text", async () => {
+  await renderApp({ stored: { settings: { liveTyping: true } } });
+
+  await fillField("Message", "he");
+
+  expect(getBubbleText()).toBe("he");
+});
+
 describe("after a send", () => {
   let device;
 

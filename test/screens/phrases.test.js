@@ -89,6 +89,18 @@ it.each([
   },
 );
 
+it("reports that Mine is full on a long press", async () => {
+  await renderApp({
+    url: "/phrases",
+    stored: { phrases: { items: createTextRecords(30), isCustomized: true } },
+  });
+  await pressControl("radio", "Boundaries");
+
+  await longPressButton("Please stop");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/holds up to 30/);
+});
+
 describe("the board", () => {
   let device;
 

@@ -14,6 +14,7 @@ import {
   restartApp,
   runAndSettle,
   sendLink,
+  setForeground,
   setNetworkType,
   setSlider,
 } from "../harness/render-app";
@@ -321,5 +322,40 @@ describe("while broadcasting", () => {
     await pressControl("switch", "Keep sending with the screen off");
 
     expect(device.services.foregroundService.start).toHaveBeenCalledTimes(1);
+  });
+});
+
+it("reports that a broadcast waits for a chunked send", async () => {
+  await renderStatus({ text: "AFK" });
+  await pressButton("Start");
+  await openTab("Chat");
+  await fillField("Message", "x".repeat(200));
+
+  await pressButton("Send in parts");
+  await openTab("Status");
+
+  expect(screen.getByText("Waiting for your long message")).toBeOnTheScreen();
+});
+
+describe("after refreshes were missed in the background", () => {
+  const noticeText = /set Battery to Unrestricted/;
+
+  beforeEach(async () => {
+    await renderStatus({ text: "AFK" });
+    await pressControl("switch", "Keep sending with the screen off");
+    await pressButton("Start");
+    await setForeground(false);
+    jest.setSystemTime(Date.now() + 120_000);
+    await setForeground(true);
+  });
+
+  it("names the battery setting", () => {
+    expect(screen.getByText(noticeText)).toBeOnTheScreen();
+  });
+
+  it("removes the notice on OK", async () => {
+    await pressButton("OK");
+
+    expect(screen.queryByText(noticeText)).toBeNull();
   });
 });

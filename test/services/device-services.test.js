@@ -1,4 +1,4 @@
-import { getStringAsync } from "expo-clipboard";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { Appearance, Linking } from "react-native";
@@ -58,6 +58,18 @@ describe("clipboard", () => {
     expect(await services.clipboard.readText()).toBe(
       "https://video.example/abc",
     );
+  });
+
+  it("writes the text", async () => {
+    await services.clipboard.writeText("report");
+
+    expect(setStringAsync).toHaveBeenCalledWith("report");
+  });
+
+  it("resolves to false when the write rejects", async () => {
+    setStringAsync.mockRejectedValue(new Error("Clipboard is unavailable"));
+
+    expect(await services.clipboard.writeText("report")).toBe(false);
   });
 
   it("resolves to empty text when the read rejects", async () => {
