@@ -11,7 +11,7 @@ import {
 
 test.beforeEach(connectToListener);
 
-/** Taps one point twice. The page's clock stands still, so a slow machine cannot outlast the guard. */
+/** Taps one point twice. performance.now() is frozen, so the guard cannot expire between the taps. */
 async function tapTwice(page, buttonName) {
   const { x, y } = await getCenter(getControl(page, "button", buttonName));
   await waitForTapGuard(page);

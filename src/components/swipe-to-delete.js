@@ -16,7 +16,7 @@ export function SwipeToDelete({ isEnabled, onDelete, children }) {
   // are never swiped.
   const [hasSwiped, setHasSwiped] = useState(false);
 
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     // Worklet callbacks would be serialized for every row that mounts.
     .runOnJS(true)
     .enabled(isEnabled)
@@ -40,7 +40,7 @@ export function SwipeToDelete({ isEnabled, onDelete, children }) {
           <Icon icon={Trash2} color="danger" />
         </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
         <Animated.View
           style={hasSwiped ? { transform: [{ translateX }] } : undefined}
         >

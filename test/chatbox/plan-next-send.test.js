@@ -172,7 +172,7 @@ describe.each([
     [
       ["they are paused", [createChunks({ isPaused: true })], Infinity],
       [
-        "one was cut short",
+        "one was interrupted",
         [createChunks({ shouldRepeat: true })],
         "chunk: one",
       ],

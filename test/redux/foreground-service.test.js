@@ -80,9 +80,9 @@ describe("a running service", () => {
     ["suspended", () => jest.setSystemTime(Date.now() + 120_000), true],
   ])(
     "detects whether refreshes that were %s were missed",
-    async (_title, passTime, expected) => {
+    async (_title, advanceClock, expected) => {
       await app.setForeground(false);
-      await passTime();
+      await advanceClock();
 
       await app.setForeground(true);
 

@@ -65,7 +65,7 @@ describe("reading", () => {
     });
   });
 
-  describe("a list with damaged records", () => {
+  describe("a list with invalid records", () => {
     const items = [
       createMessageRecord("first"),
       createMessageRecord("no time", { sentAt: "private text" }),

@@ -75,7 +75,7 @@ describe("on the second status of a rotation", () => {
     ["moving it", savedStatusMoved({ fromIndex: 2, toIndex: 0 }), "CAA"],
     ["editing it", savedStatusUpdated({ id: "c", text: "Z" }), "ZAA"],
     [
-      "ticking another",
+      "selecting another",
       savedStatusUpdated({ id: "b", isInRotation: true }),
       "CAA",
     ],
@@ -89,7 +89,7 @@ describe("on the second status of a rotation", () => {
     },
   );
 
-  describe("with every status unticked", () => {
+  describe("with every status deselected", () => {
     beforeEach(async () => {
       await app.dispatch(savedStatusUpdated({ id: "a", isInRotation: false }));
       await app.dispatch(savedStatusUpdated({ id: "c", isInRotation: false }));

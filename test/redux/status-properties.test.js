@@ -36,7 +36,7 @@ const STATUS_EVENTS = {
   },
   toggleRotation: (app) =>
     app.dispatch(rotationSwitched(!app.getState().savedStatuses.isRotationOn)),
-  untickStatus: (app, index) =>
+  deselectStatus: (app, index) =>
     app.dispatch(
       savedStatusUpdated({ id: getSavedId(index), isInRotation: false }),
     ),

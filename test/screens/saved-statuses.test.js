@@ -120,7 +120,7 @@ describe("with rotation on", () => {
     await pressControl("switch", "Show online timer");
   });
 
-  it("previews the first ticked status", () => {
+  it("previews the first selected status", () => {
     expect(screen.getByText("text 2\nOnline: 00:00")).toBeOnTheScreen();
   });
 

@@ -19,7 +19,7 @@ export function ChatDock({ inputRef }) {
   const isShortScreen = useIsShortScreen();
   return (
     <Dock
-      // Notices that come and go while typing are above those with buttons.
+      // Notices that a keystroke can mount or unmount are above those with buttons.
       notices={
         <>
           <DraftLengthNotice />

@@ -44,7 +44,7 @@ function DenialBanner() {
   );
 }
 
-/** The phone does not change, so this dismissal is stored. */
+/** Availability is constant for a device, so this dismissal is stored. */
 function UnavailableBanner() {
   const [isDismissed, setIsDismissed] = useSetting("isDictationHintDismissed");
   return (

@@ -25,7 +25,7 @@ export function HistoryList({ focusInput }) {
   const lastMessageId = useSelector((state) => state.chatbox.lastMessageId);
   const listRef = useRef(null);
 
-  // Brings the bubble back into view after a send.
+  // Scrolls the bubble into the viewport after a send.
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0 });
   }, [lastMessageId]);

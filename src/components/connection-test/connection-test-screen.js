@@ -99,7 +99,7 @@ function ConnectionTest({ target }) {
   const isGameAtTarget = games.some((game) => hasSameAddress(game, target));
   const isGameFound = games.some(({ ip }) => ip === target.ip);
 
-  // On a small phone they are outside the viewport.
+  // On a small phone the remedies are outside the viewport.
   function revealRemedies() {
     scrollRef.current.scrollToEnd();
   }

@@ -28,7 +28,7 @@ export function ResolverField() {
   const [text, setText] = useState(resolverBaseUrl ?? "");
   const [lastTest, setLastTest] = useState(null);
   const { url, error } = parseResolverAddress(text);
-  const test = lastTest?.url === url ? lastTest : null;
+  const currentTest = lastTest?.url === url ? lastTest : null;
   const isTypingScheme =
     "https://".startsWith(text) || "http://".startsWith(text);
   const errorText =
@@ -75,11 +75,11 @@ export function ResolverField() {
         <TextButton
           isGuarded
           label={t("resolver.test")}
-          disabled={!url || test?.reply === null}
+          disabled={!url || currentTest?.reply === null}
           onPress={runTest}
         />
       </UrlField>
-      {test && <ResolverTestResult reply={test.reply} />}
+      {currentTest && <ResolverTestResult reply={currentTest.reply} />}
       <InlineMessage text={t("settings.resolverHint")} />
     </View>
   );

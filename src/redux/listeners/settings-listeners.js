@@ -13,7 +13,7 @@ function getStarterStatuses(language) {
     "translation",
     "savedStatuses.starters",
   );
-  // The player did not write these, so none rotates until it is ticked.
+  // The player did not write these, so none rotates until it is selected.
   return Object.entries(texts).map(([id, text]) => ({
     id,
     text,

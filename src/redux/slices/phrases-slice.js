@@ -7,7 +7,7 @@ import {
   setDefaultItems,
 } from "./list-reducers";
 
-const list = createListReducers({
+const listReducers = createListReducers({
   maxCount: MAX_PHRASE_COUNT,
   getKey: ({ text }) => text,
 });
@@ -17,11 +17,11 @@ export const phrasesSlice = createSlice({
   initialState: { items: [], isCustomized: false },
   reducers: {
     defaultPhrasesTranslated: setDefaultItems,
-    phraseAdded: list.appendItem,
-    phraseUpdated: list.updateItem,
-    phraseMoved: list.moveItem,
-    phraseRemoved: list.removeItem,
-    phraseRestored: list.restoreItem,
+    phraseAdded: listReducers.appendItem,
+    phraseUpdated: listReducers.updateItem,
+    phraseMoved: listReducers.moveItem,
+    phraseRemoved: listReducers.removeItem,
+    phraseRestored: listReducers.restoreItem,
   },
   extraReducers(builder) {
     builder.addMatcher(

@@ -3,7 +3,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { MAX_SAVED_LINK_COUNT } from "../../constants/limits";
 import { createListReducers } from "./list-reducers";
 
-const list = createListReducers({
+const listReducers = createListReducers({
   maxCount: MAX_SAVED_LINK_COUNT,
   getKey: ({ originalUrl }) => originalUrl,
 });
@@ -20,9 +20,9 @@ export const savedLinksSlice = createSlice({
   name: "savedLinks",
   initialState: { items: [] },
   reducers: {
-    savedLinkAdded: list.appendItem,
-    savedLinkRemoved: list.removeItem,
-    savedLinkRestored: list.restoreItem,
+    savedLinkAdded: listReducers.appendItem,
+    savedLinkRemoved: listReducers.removeItem,
+    savedLinkRestored: listReducers.restoreItem,
     linkRenamed: renameLink,
   },
 });

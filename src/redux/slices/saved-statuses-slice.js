@@ -18,7 +18,7 @@ import {
   statusUpdated,
 } from "./status-slice";
 
-const list = createListReducers({
+const listReducers = createListReducers({
   maxCount: MAX_SAVED_STATUS_COUNT,
   getKey: ({ text }) => text,
 });
@@ -42,18 +42,18 @@ export const savedStatusesSlice = createSlice({
   },
   reducers: {
     starterStatusesTranslated: setDefaultItems,
-    savedStatusAdded: list.appendItem,
-    savedStatusUpdated: list.updateItem,
-    savedStatusMoved: list.moveItem,
+    savedStatusAdded: listReducers.appendItem,
+    savedStatusUpdated: listReducers.updateItem,
+    savedStatusMoved: listReducers.moveItem,
     savedStatusRemoved(state, action) {
       if (action.payload === state.currentId) {
         state.currentId =
           state.items[findIndex(state, state.currentId) + 1]?.id ?? null;
         state.firstSentAtMs = null;
       }
-      list.removeItem(state, action);
+      listReducers.removeItem(state, action);
     },
-    savedStatusRestored: list.restoreItem,
+    savedStatusRestored: listReducers.restoreItem,
   },
   extraReducers(builder) {
     builder

@@ -3,7 +3,10 @@ import { createSlice } from "@reduxjs/toolkit";
 import { formatAddress, hasSameAddress } from "../../network/address";
 import { createListReducers, findIndex } from "./list-reducers";
 
-const list = createListReducers({ maxCount: Infinity, getKey: formatAddress });
+const listReducers = createListReducers({
+  maxCount: Infinity,
+  getKey: formatAddress,
+});
 
 export const targetsSlice = createSlice({
   name: "targets",
@@ -19,16 +22,16 @@ export const targetsSlice = createSlice({
       const target = state.items[findIndex(state, changes.id)];
       const hasNewAddress =
         formatAddress({ ...target, ...changes }) !== formatAddress(target);
-      list.updateItem(state, {
+      listReducers.updateItem(state, {
         payload: hasNewAddress ? { ...changes, isConfirmed: false } : changes,
       });
     },
-    targetRemoved: list.removeItem,
+    targetRemoved: listReducers.removeItem,
     targetRestored(state, { payload: { item, nextId } }) {
       // A target that was chosen since the removal remains the active one.
       const isActive =
         item.isActive && !state.items.some((target) => target.isActive);
-      list.restoreItem(state, {
+      listReducers.restoreItem(state, {
         payload: { item: { ...item, isActive }, nextId },
       });
     },

@@ -7,7 +7,7 @@ import { addEntryResultMatchers } from "./entry-results";
 import { createListReducers } from "./list-reducers";
 import { linkRenamed, renameLink, selectSavedLinks } from "./saved-links-slice";
 
-const list = createListReducers({
+const listReducers = createListReducers({
   maxCount: MAX_VIDEO_LINK_COUNT,
   getKey: ({ originalUrl }) => originalUrl,
   evictsOldest: true,
@@ -23,9 +23,9 @@ export const videoLinksSlice = createSlice({
       );
       state.items = [link, ...otherLinks].slice(0, MAX_VIDEO_LINK_COUNT);
     },
-    videoLinkUpdated: list.updateItem,
-    videoLinkRemoved: list.removeItem,
-    videoLinkRestored: list.restoreItem,
+    videoLinkUpdated: listReducers.updateItem,
+    videoLinkRemoved: listReducers.removeItem,
+    videoLinkRestored: listReducers.restoreItem,
   },
   extraReducers(builder) {
     builder
@@ -46,7 +46,7 @@ export const videoLinksSlice = createSlice({
     // A link's record, its outbox entry and its history row share one id.
     addEntryResultMatchers(builder, (state, { id, kind }, result) => {
       if (kind === SendKind.LINK) {
-        list.updateItem(state, { payload: { id, result } });
+        listReducers.updateItem(state, { payload: { id, result } });
       }
     });
   },
